@@ -1,0 +1,66 @@
+import {
+  createSpline,
+  createTransform,
+  getHeading,
+  scalePoint,
+  type Point,
+} from '../graphics/geometry';
+import { palette } from '../graphics/palette';
+import { drawFill, drawLines, type Shape } from '../graphics/shapes';
+
+const ARROW_HEAD: Point[] = [
+  [11, 0, 'sharp'],
+  [-2, 7.5, 'sharp'],
+  [-2, -7.5, 'sharp'],
+];
+
+/** The head that continues `route` past its last point. */
+export function drawArrowHead(route: readonly Point[], scale = 1): Shape {
+  const [, , handle, end] = createSpline(route)[route.length - 2];
+  const outline = ARROW_HEAD.map((point) => scalePoint(point, scale)).map(
+    createTransform(end, getHeading(handle, end)),
+  );
+  return { ...drawFill(palette.arrow, 1, outline), stroke: palette.arrowEdge, width: 0.7 * scale };
+}
+
+/** The pale edge separates the blue from the coat and from a dark background. */
+function drawShaft(route: readonly Point[], heads: readonly Shape[]): Shape[] {
+  return [drawLines(palette.arrowEdge, 5.8, route), ...heads, drawLines(palette.arrow, 4.6, route)];
+}
+
+export const drawArrow = (...route: Point[]) => drawShaft(route, [drawArrowHead(route)]);
+
+export const drawDoubleArrow = (...route: Point[]) =>
+  drawShaft(route, [drawArrowHead(route), drawArrowHead([...route].reverse())]);
+
+export const drawStopBar = ([x, y]: Point) =>
+  drawShaft(
+    [
+      [x, y - 11],
+      [x, y + 11],
+    ],
+    [],
+  );
+
+export function drawDashedLine(width: number, ...route: Point[]): Shape {
+  return { ...drawLines(palette.guide, width, route), dash: width * 2.6 };
+}
+
+export function drawRing(center: Point, radii: Point, width = 2): Shape {
+  return { center, radii, stroke: palette.guide, width };
+}
+
+export function drawSpeedLines([x, y]: Point): Shape {
+  return drawLines(
+    palette.guide,
+    2,
+    [
+      [x - 12, y + 7],
+      [x + 16, y + 7],
+    ],
+    [
+      [x - 18, y - 7],
+      [x + 10, y - 7],
+    ],
+  );
+}

@@ -1,0 +1,35 @@
+import type { Shape } from '../graphics/shapes';
+import { drawHorseSide, type HorseSidePose, type Landmark } from '../horse/side';
+import { drawRopeOverNeck } from '../props/equipment';
+import { drawPerson, flattenLayers, type Person } from './person';
+import type { SceneBase } from './scene-base';
+
+export interface SideScene extends SceneBase {
+  view: 'side';
+  horse: HorseSidePose;
+  handler: Person<Landmark> & {
+    /** The far arm passes behind the near foreleg. */
+    reachesBehindLeg?: boolean;
+  };
+  /** The second person. When nobody holds the rope, it lies over the neck. */
+  assistant?: Person<Landmark>;
+  /** Drawn behind the horse and in front of a far-side handler. */
+  obstacles?: readonly Shape[];
+}
+
+export function drawSideView(scene: SideScene): Shape[] {
+  const { backLayer, frontLayer, landmarks, neck } = drawHorseSide(scene.horse);
+  const handler = drawPerson(scene.handler, landmarks);
+  const assistant = scene.assistant ? flattenLayers(drawPerson(scene.assistant, landmarks)) : [];
+  const isRopeHeld = Boolean(scene.handler.rope ?? scene.assistant?.rope);
+  const looseRope = isRopeHeld ? [] : [drawRopeOverNeck(landmarks.halterRing, neck.mapSurface)];
+  const foreground = [...frontLayer, ...looseRope, ...assistant];
+
+  if (scene.handler.position[1] > 0)
+    return [...flattenLayers(handler), ...(scene.obstacles ?? []), ...backLayer, ...foreground];
+  const background = [...(scene.obstacles ?? []), ...backLayer];
+  if (scene.handler.reachesBehindLeg) {
+    return [...background, ...handler.farArm, ...foreground, ...handler.figure, ...handler.nearArm];
+  }
+  return [...background, ...foreground, ...flattenLayers(handler)];
+}
