@@ -119,3 +119,12 @@ export function sampleArc(
     return [center[0] + x * radii[0], center[1] + y * radii[1]];
   });
 }
+
+export const flipX: Transform = ([x, y, corner]) => [-x, y, corner];
+
+/** Completes a half outline whose first and last points lie on the y axis. */
+export function mirrorOutlineX(half: readonly Point[]): Point[] {
+  return [...half, ...half.slice(1, -1).reverse().map(flipX)];
+}
+
+export const mirrorPairX = (points: readonly Point[]) => [points, points.map(flipX)];

@@ -1,5 +1,4 @@
 import {
-  addPoints,
   createSpline,
   scalePoint,
   type Cubic,
@@ -57,9 +56,12 @@ export const drawCircle = (fill: string, center: Point, radius: number): Shape =
 export const applyOpacity = (opacity: number, shape: Shape): Shape => ({ ...shape, opacity });
 export const addOutline = (shape: Shape): Shape => ({ ...shape, stroke: palette.outline });
 
-/** Scales `shapes` about the origin by `factor`, then moves the origin to `target`. */
-export function scaleShapes(shapes: readonly Shape[], factor: number, target: Point): Shape[] {
-  const mapPoint: Transform = (point) => addPoints(scalePoint(point, factor), target);
+/** Maps the points of `shapes` with `mapPoint` and multiplies radii and strokes by `factor`. */
+export function transformShapes(
+  shapes: readonly Shape[],
+  mapPoint: Transform,
+  factor: number,
+): Shape[] {
   const mapCubic = ([a, b, c, d]: Cubic): Cubic => [
     mapPoint(a),
     mapPoint(b),

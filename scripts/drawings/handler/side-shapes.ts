@@ -84,6 +84,14 @@ export const OPEN_HAND: SkinPoint[] = [
   [1.2, 83.5, 2, 'sharp'],
 ];
 
+const createFingerLines = (startY: number, endY: number) =>
+  [-2.4, -0.6].map((x): SkinPoint[] => [
+    [x, startY, 2],
+    [x, endY, 2],
+  ]);
+export const OPEN_FINGERS = createFingerLines(73.5, 66.6);
+export const CLOSED_FINGERS = createFingerLines(76, 72.6);
+
 export const VEST_BAND: Point[] = [
   [-6.4, 113],
   [7, 113],

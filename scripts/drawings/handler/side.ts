@@ -6,24 +6,17 @@ import {
   type Transform,
 } from '../graphics/geometry';
 import { palette } from '../graphics/palette';
-import { drawCircle, drawLines, drawOpenShape, drawSolid, type Shape } from '../graphics/shapes';
+import { drawLines, drawOpenShape, drawSolid, type Shape } from '../graphics/shapes';
 import { bindSkin, getBoneLengths, skinEdge } from '../graphics/skin';
+import { drawHandlerArm, drawHandlerFace, drawHandlerHeadgear } from './parts';
 import {
   ANKLE,
   ARM,
   BOOT,
-  CHIN_STRAP,
-  FACE,
-  FIST,
-  HAIR,
-  HELMET,
   HIP,
   JACKET,
   LEG,
   NECK,
-  OPEN_HAND,
-  SLEEVE_BACK,
-  SLEEVE_FRONT,
   THIGH_BACK,
   THIGH_FRONT,
   TOE,
@@ -40,7 +33,7 @@ export interface FootTarget {
 export type Hand = 'nearHand' | 'farHand';
 
 export interface HandlerPose {
-  /** The ground point below the hips. A lower y is nearer to the viewer; above 0 is behind the horse. */
+  /** The ground point below the hips. A lower y is nearer to the viewer. */
   position: Point;
   /** The sign of x in the direction that the handler faces. */
   direction?: 1 | -1;
@@ -111,21 +104,16 @@ export function drawHandlerSide(pose: HandlerPose, hands: Record<Hand, Point>): 
     ];
   };
 
-  const drawArm = (hand: Hand) => {
-    const [upper, lower] = getBoneLengths(ARM);
-    const [shoulder, target] = [transformTrunk(ARM[0]), mapToLocal(hands[hand])];
-    const joints = [shoulder, solveMiddleJoint(shoulder, target, upper, lower, -1), target];
-    const skinPoint = bindSkin(`the handler's ${hand}`, ARM, joints, transformTrunk);
-    const glove = pose.openHand === hand ? OPEN_HAND : FIST;
-    return [
-      drawSolid(palette.glove, glove.map(skinPoint).map(mapToWorld)),
-      drawLimb(
-        OUTFITS[outfit][hand],
-        skinEdge(skinPoint, SLEEVE_BACK),
-        skinEdge(skinPoint, SLEEVE_FRONT),
-      ),
-    ];
-  };
+  const drawArm = (hand: Hand) =>
+    drawHandlerArm(
+      {
+        shoulder: transformTrunk(ARM[0]),
+        hand: mapToLocal(hands[hand]),
+        sleeveFill: OUTFITS[outfit][hand],
+        isHandOpen: pose.openHand === hand,
+      },
+      mapToWorld,
+    );
 
   const vestBand = drawLines(palette.pole, 3.4, VEST_BAND.map(transformTrunk).map(mapToWorld));
   return {
@@ -133,16 +121,13 @@ export function drawHandlerSide(pose: HandlerPose, hands: Record<Hand, Point>): 
     figure: [
       ...drawBootedLeg(pose.farFoot, palette.breechesFar, palette.leatherFar),
       ...drawBootedLeg(pose.nearFoot, palette.breeches, palette.leather),
-      drawSolid(palette.skin, FACE.map(transformHead)),
+      drawHandlerFace(transformHead),
       drawSolid(OUTFITS[outfit].torso, JACKET.map(transformTrunk).map(mapToWorld)),
       ...(outfit === 'reflectiveVest' ? [vestBand] : []),
-      drawSolid(
+      ...drawHandlerHeadgear(
+        transformHead,
         outfit === 'assistant' ? palette.muzzle : palette.handlerHair,
-        HAIR.map(transformHead),
       ),
-      drawLines(palette.outline, 0.7, CHIN_STRAP.map(transformHead)),
-      drawSolid(palette.leather, HELMET.map(transformHead)),
-      drawCircle(palette.outline, transformHead([7.6, 12.2]), 0.75),
     ],
     nearArm: drawArm('nearHand'),
   };

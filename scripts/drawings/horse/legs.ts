@@ -7,6 +7,7 @@ import {
   rotatePoint,
   solveMiddleJoint,
   subtractPoints,
+  type Curve,
   type Point,
   type Transform,
 } from '../graphics/geometry';
@@ -31,7 +32,7 @@ export type LegPose = HoofTarget | BoneAngles;
 
 const SCAPULA_RATIO = 0.25;
 const HUMERUS_RATIO = 0.55;
-const STIFLE_RATIO = 0.55;
+const STIFLE_RATIO = 0.45;
 const HOCK_RANGE = [-22, 110];
 const MAX_SHOULDER_SLIDE = 7;
 
@@ -121,9 +122,19 @@ export function drawLeg(leg: LegShape, skinPoint: Skin, side: 'near' | 'far'): S
   const back = skinEdge(skinPoint, leg.back.slice(hind && !near ? CROUP_POINTS : 0));
   const outline = createSpline([...back, ...skinEdge(skinPoint, leg.front).reverse()]);
   const sock = outline.slice(back.length - 1 - leg.sock, back.length + leg.sock);
+  return paintLeg(outline, sock, leg.hoof.map(skinPoint), side);
+}
+
+export function paintLeg(
+  outline: Curve,
+  sock: Curve,
+  hoof: readonly Point[],
+  depth: 'near' | 'far',
+): Shape[] {
+  const isNear = depth === 'near';
   return [
-    drawOpenShape(near ? palette.coat : palette.coatFar, outline),
-    drawOpenShape(near ? palette.marking : palette.markingFar, sock),
-    drawSolid(near ? palette.hoof : palette.hoofFar, leg.hoof.map(skinPoint)),
+    drawOpenShape(isNear ? palette.coat : palette.coatFar, outline),
+    drawOpenShape(isNear ? palette.marking : palette.markingFar, sock),
+    drawSolid(isNear ? palette.hoof : palette.hoofFar, hoof),
   ];
 }

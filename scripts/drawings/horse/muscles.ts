@@ -62,6 +62,14 @@ const ABDOMINALS: Point[] = [
   [-10, 110],
   [14, 104],
 ];
+const RIBS: Point[] = [
+  [30, 132],
+  [12, 140],
+  [-10, 138],
+  [-28, 124],
+  [-10, 114],
+  [12, 116],
+];
 const UPPER_NECK: Point[] = [
   [0.08, 0.22],
   [0.35, 0.26],
@@ -71,12 +79,12 @@ const UPPER_NECK: Point[] = [
   [0.35, 0.56],
 ];
 const POLL_MUSCLES: Point[] = [
-  [0.38, 0.34],
-  [0.58, 0.28],
-  [0.78, 0.3],
-  [0.97, 0.36],
-  [0.8, 0.64],
-  [0.58, 0.58],
+  [0.14, 0.34],
+  [0.45, 0.24],
+  [0.75, 0.26],
+  [0.98, 0.36],
+  [0.76, 0.72],
+  [0.42, 0.6],
 ];
 const SHOULDER: SkinPoint[] = [
   [44, 149, 1],
@@ -107,8 +115,8 @@ const HINDQUARTERS: SkinPoint[] = [
   [-71, 144, 0],
   [-78, 116, 'stretch'],
   [-62, 88, 'stretch'],
-  [-48, 111, 0.5],
-  [-44, 133, 0.1],
+  [-47, 111, 0.8],
+  [-43, 133, 0.4],
 ];
 const HAMSTRINGS: SkinPoint[] = [
   [-68, 147, 0],
@@ -130,6 +138,7 @@ export function poseMuscles(
     frontBack: FRONT_BACK.map(transformTrunk),
     loin: LOIN.map(transformTrunk),
     abdominals: ABDOMINALS.map(transformTrunk),
+    ribs: RIBS.map(transformTrunk),
     upperNeck: UPPER_NECK.map(neck.mapSurface),
     poll: POLL_MUSCLES.map(neck.mapSurface),
     shoulder: SHOULDER.map(skinForeleg),
@@ -141,3 +150,5 @@ export function poseMuscles(
 }
 
 export type Muscle = keyof ReturnType<typeof poseMuscles>;
+
+export const NECK_MUSCLES: readonly Muscle[] = ['upperNeck', 'poll'];

@@ -14,7 +14,6 @@ import {
 } from '../graphics/geometry';
 import { palette } from '../graphics/palette';
 import { drawLines, drawSolid, type Shape } from '../graphics/shapes';
-import { THROATLATCH } from './head';
 
 export interface Neck {
   crest: Cubic;
@@ -32,32 +31,40 @@ const NECK_BASE_PATH: Cubic = [
 ];
 const WITHERS: Point = [34, 161.5];
 
-export function poseNeck(transformBody: Transform, transformHead: Transform): Neck {
+interface NeckEnd {
+  poll: Point;
+  throatlatch: Point;
+  /** Direction from poll to nose. */
+  face: number;
+}
+
+export function poseNeck(transformBody: Transform, { poll, throatlatch, face }: NeckEnd): Neck {
   const withers = transformBody(WITHERS);
-  const poll = transformHead([0, 0]);
-  const face = getHeading(poll, transformHead([1, 0]));
   const rise = getHeading(withers, poll);
   const length = getDistance(withers, poll);
   // As the head drops, the crest arches more and the neck leaves the chest lower down.
   const droop = clampValue((15 - rise) / 55, 0, 1);
   // The limit keeps the crest convex, and the neck deep, when the nose pokes forward.
-  const intoPoll = Math.min(interpolateValue(face + 42, rise - 25, 0.25), rise - 10 - droop * 8);
+  const intoPoll = Math.min(
+    interpolateValue(face + 42 - droop * 22, rise - 25, 0.25),
+    rise - 10 - droop * 8,
+  );
   const crest: Cubic = [
     withers,
-    movePoint(withers, 4 + Math.max(0, rise - 15) * 0.5, length * 0.4),
+    movePoint(withers, 4 + Math.max(0, rise - 15) * 0.5, length * (0.4 + droop * 0.06)),
     movePoint(poll, intoPoll, -length * (0.34 + droop * 0.1)),
     poll,
   ];
   const lowered = Math.min(1, droop * 2);
   const base = transformBody(getCubicPoint(NECK_BASE_PATH, droop));
-  const latch = transformHead(THROATLATCH);
-  const chord = getHeading(base, latch);
-  const handle = getDistance(base, latch) / 3;
+
+  const chord = getHeading(base, throatlatch);
+  const handle = getDistance(base, throatlatch) / 3;
   const throat: Cubic = [
     base,
-    movePoint(base, chord + interpolateValue(42, 14, lowered), handle),
-    movePoint(latch, chord - 18, -handle),
-    latch,
+    movePoint(base, chord + interpolateValue(42, 14, lowered) - droop * 8, handle),
+    movePoint(throatlatch, chord - 18 + droop * 8, -handle),
+    throatlatch,
   ];
 
   const mapSurface: Transform = ([along, across, corner]) => {

@@ -2,16 +2,17 @@ import {
   addPoints,
   clampValue,
   createTransform,
+  flipY,
   scalePoint,
   type Point,
   type Transform,
 } from '../graphics/geometry';
 import { palette } from '../graphics/palette';
 import { applyOpacity, drawFill, drawLines, drawSolid, type Shape } from '../graphics/shapes';
-import { drawHead, HALTER_RING, LIPS } from './head';
+import { drawHead, HALTER_RING, LIPS, THROATLATCH } from './head';
 import { FORELEG, HIND_LEG } from './leg-shapes';
 import { drawLeg, poseLeg, type LegPose } from './legs';
-import { drawMuscles, poseMuscles, type Muscle } from './muscles';
+import { drawMuscles, NECK_MUSCLES, poseMuscles, type Muscle } from './muscles';
 import { drawMane, poseNeck, type Neck } from './neck';
 import {
   BARREL_SHEEN,
@@ -29,6 +30,7 @@ import {
   TOPLINE,
   UNDERLINE,
 } from './side-shapes';
+import { drawTurnedNeck, poseNeckToApex } from './turned-neck';
 
 export interface HorseSidePose {
   shift?: Point;
@@ -41,6 +43,8 @@ export interface HorseSidePose {
   poll: Point;
   /** Direction from poll to nose: -90 is vertical. */
   face: number;
+  /** Bends the neck towards the viewer and back at this point of the crest. */
+  neckApex?: Point;
   /** Carried out behind, in degrees. */
   tailLift?: number;
   nearFore: LegPose;
@@ -57,6 +61,8 @@ export interface HorseSide {
   /** Everything behind the near foreleg, so that a prop can pass between the forelegs. */
   backLayer: Shape[];
   frontLayer: Shape[];
+  /** The head, and the part of a turned neck that overlaps the body. */
+  headLayer: Shape[];
   landmarks: Record<Landmark, Point>;
   neck: Neck;
 }
@@ -87,8 +93,13 @@ export function drawHorseSide(pose: HorseSidePose): HorseSide {
     point[0] < LUMBOSACRAL_JOINT[0]
       ? transformPelvis(point)
       : transformBody(addPoints(point, [0, backLift * Math.max(0, 1 - (point[0] / 45) ** 2)]));
-  const transformHead = createTransform(transformBody(pose.poll), pose.face);
-  const neck = poseNeck(transformTrunk, transformHead);
+  const apex = pose.neckApex && transformBody(pose.neckApex);
+  const poll = transformBody(pose.poll);
+  const transformHead: Transform = (point) =>
+    createTransform(poll, pose.face)(apex ? flipY(point) : point);
+  const neck = apex
+    ? poseNeckToApex(transformTrunk, apex)
+    : poseNeck(transformTrunk, { poll, throatlatch: transformHead(THROATLATCH), face: pose.face });
   const skinForeleg = poseLeg(FORELEG, pose.nearFore, transformBody);
   const skinHindLeg = poseLeg(HIND_LEG, pose.nearHind, transformPelvis);
 
@@ -99,6 +110,13 @@ export function drawHorseSide(pose: HorseSidePose): HorseSide {
     ...UNDERLINE.map(transformTrunk),
   ];
   const muscles = poseMuscles(transformTrunk, neck, skinForeleg, skinHindLeg);
+  // The neck muscles lie under the mane; the others lie over the near legs.
+  const drawMuscleLayer = (isNeckLayer: boolean) =>
+    drawMuscles(
+      pose.muscles
+        .filter((name) => NECK_MUSCLES.includes(name) === isNeckLayer)
+        .map((name) => muscles[name]),
+    );
   const getLegDetails = (kind: 'shadows' | 'creases') => [
     ...FORELEG[kind].map((points) => points.map(skinForeleg)),
     ...HIND_LEG[kind].map((points) => points.map(skinHindLeg)),
@@ -117,9 +135,10 @@ export function drawHorseSide(pose: HorseSidePose): HorseSide {
       ),
       ...drawTail(transformPelvis, tailLift),
       ...drawLeg(HIND_LEG, skinHindLeg, 'near'),
+      ...drawMuscleLayer(true),
       ...drawMane(neck),
-      ...drawHead(transformHead),
     ],
+    headLayer: [...(apex ? drawTurnedNeck(apex, transformHead) : []), ...drawHead(transformHead)],
     frontLayer: [
       ...drawLeg(FORELEG, skinForeleg, 'near'),
       drawFill(palette.outline, 0.14, ...getLegDetails('shadows')),
@@ -140,7 +159,7 @@ export function drawHorseSide(pose: HorseSidePose): HorseSide {
           JUGULAR_GROOVE.map(neck.mapSurface),
         ),
       ),
-      ...drawMuscles(pose.muscles.map((name) => muscles[name])),
+      ...drawMuscleLayer(false),
     ],
     landmarks: {
       halterRing: transformHead(HALTER_RING),

@@ -15,7 +15,7 @@ const ARROW_HEAD: Point[] = [
 ];
 
 /** The head that continues `route` past its last point. */
-export function drawArrowHead(route: readonly Point[], scale = 1): Shape {
+function drawArrowHead(route: readonly Point[], scale = 1): Shape {
   const [, , handle, end] = createSpline(route)[route.length - 2];
   const outline = ARROW_HEAD.map((point) => scalePoint(point, scale)).map(
     createTransform(end, getHeading(handle, end)),
@@ -24,14 +24,28 @@ export function drawArrowHead(route: readonly Point[], scale = 1): Shape {
 }
 
 /** The pale edge separates the blue from the coat and from a dark background. */
-function drawShaft(route: readonly Point[], heads: readonly Shape[]): Shape[] {
-  return [drawLines(palette.arrowEdge, 5.8, route), ...heads, drawLines(palette.arrow, 4.6, route)];
+function drawShaft(route: readonly Point[], heads: readonly Shape[], scale = 1): Shape[] {
+  return [
+    drawLines(palette.arrowEdge, 5.8 * scale, route),
+    ...heads,
+    drawLines(palette.arrow, 4.6 * scale, route),
+  ];
 }
+
+const LARGE_ARROW_SCALE = 1.4;
+
+/** For diagrams and wide cameras, where a normal arrow is too thin. */
+export const drawLargeArrow = (...route: Point[]) =>
+  drawShaft(route, [drawArrowHead(route, LARGE_ARROW_SCALE)], LARGE_ARROW_SCALE);
 
 export const drawArrow = (...route: Point[]) => drawShaft(route, [drawArrowHead(route)]);
 
-export const drawDoubleArrow = (...route: Point[]) =>
-  drawShaft(route, [drawArrowHead(route), drawArrowHead([...route].reverse())]);
+export function drawDoubleArrow(...route: Point[]): Shape[] {
+  const heads = [route, [...route].reverse()].map((points) =>
+    drawArrowHead(points, LARGE_ARROW_SCALE),
+  );
+  return drawShaft(route, heads, LARGE_ARROW_SCALE);
+}
 
 export const drawStopBar = ([x, y]: Point) =>
   drawShaft(
@@ -63,4 +77,17 @@ export function drawSpeedLines([x, y]: Point): Shape {
       [x + 10, y - 7],
     ],
   );
+}
+
+const HOOFPRINT: Point[] = [
+  [-6, 4],
+  [1, 6],
+  [6.5, 0],
+  [1, -6],
+  [-6, -4],
+];
+
+export function drawHoofprint(position: Point, heading: number): Shape[] {
+  const outline = HOOFPRINT.map(createTransform(position, heading));
+  return [drawLines(palette.arrowEdge, 7, outline), drawLines(palette.arrow, 4, outline)];
 }

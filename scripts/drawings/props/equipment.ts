@@ -45,11 +45,10 @@ export function drawRopeFolds(hand: Point): Shape {
 
 export function drawRopeOverNeck(halterRing: Point, mapNeckSurface: Transform): Shape {
   const crest = mapNeckSurface([0.46, -0.03]);
-  const sag = Math.max(7, (crest[1] - halterRing[1]) * 0.25);
   const cubic: Cubic = [
     halterRing,
-    addPoints(halterRing, [-8, -sag]),
-    addPoints(mapNeckSurface([0.5, 1]), [-2, -9]),
+    addPoints(halterRing, [-14, -7]),
+    addPoints(mapNeckSurface([0.4, 1]), [-2, -9]),
     crest,
   ];
   return { curves: [[cubic]], stroke: palette.rope, width: ROPE_WIDTH };
@@ -82,14 +81,9 @@ export function drawCarrot(hand: Point, tip: Point): Shape[] {
 export function drawWhip(hand: Point, tip: Point): Shape[] {
   const heading = getHeading(hand, tip);
   const butt = movePoint(hand, heading, -9);
-  const lash = [
-    tip,
-    addPoints(movePoint(tip, heading, 3), [0, -3]),
-    addPoints(movePoint(tip, heading, 3), [0, -9]),
-  ];
   return [
-    drawLines(palette.arrowEdge, 2.6, [butt, tip], lash),
-    drawLines(palette.whip, 1.4, [butt, tip], lash),
-    drawLines(palette.whip, 2.6, [butt, movePoint(hand, heading, 11)]),
+    drawLines(palette.arrowEdge, 2.4, [butt, tip]),
+    drawLines(palette.whip, 1.2, [butt, tip]),
+    drawLines(palette.leather, 2.8, [butt, movePoint(hand, heading, 12)]),
   ];
 }

@@ -2,6 +2,7 @@ import {
   addPoints,
   createTransform,
   interpolatePoint,
+  interpolateValue,
   markCorner,
   type Point,
 } from '../graphics/geometry';
@@ -39,7 +40,7 @@ export function drawPole(nearEnd: Point, farEnd: Point): Shape[] {
 }
 
 /** Lies across the horse's path at `x`, seen nearly end on. */
-export const drawGroundPole = (x: number) => drawPole([x - 11, -19], [x + 7, 14]);
+export const drawGroundPole = (x: number) => drawPole([x - 15, -25], [x + 9, 16]);
 
 const BLOCK: Point[] = [
   [-11, 0],
@@ -54,8 +55,8 @@ const BLOCK_LIFT = 15;
 
 /** Lies across the horse's path at `x`, with `raisedEnd` on a block. */
 export function drawRaisedPole(x: number, raisedEnd: 'near' | 'far'): Shape[] {
-  const nearEnd: Point = [x - 13, -24];
-  const farEnd: Point = [x + 7, 12];
+  const nearEnd: Point = [x - 17, -28];
+  const farEnd: Point = [x + 10, 16];
   const base = addPoints(raisedEnd === 'near' ? nearEnd : farEnd, [0, -POLE_RADIUS]);
   const liftEnd = createTransform([0, BLOCK_LIFT]);
   return [
@@ -102,4 +103,22 @@ export function drawSlope(bottom: Point, top: Point): Shape[] {
     drawFill(palette.grass, 0.4, wedge.map(markCorner)),
     drawLines(palette.grass, 1.6, [bottom, top]),
   ];
+}
+
+const FENCE_HEIGHT = 118;
+const FENCE_FAR_SCALE = 0.72;
+
+/** A post-and-rail fence that runs away from the viewer. */
+export function drawFence(nearEnd: Point, farEnd: Point): Shape[] {
+  const getPoint = (along: number, heightRatio: number) =>
+    addPoints(interpolatePoint(nearEnd, farEnd, along), [
+      0,
+      FENCE_HEIGHT * heightRatio * interpolateValue(1, FENCE_FAR_SCALE, along),
+    ]);
+  const posts = [0, 0.56, 1].map((along) => [getPoint(along, 0), getPoint(along, 1)]);
+  const rails = [0.5, 0.9].map((heightRatio) => [
+    getPoint(0, heightRatio),
+    getPoint(1, heightRatio),
+  ]);
+  return [drawLines(palette.ground, 4, ...posts, ...rails)];
 }

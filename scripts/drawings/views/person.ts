@@ -15,7 +15,7 @@ export interface Person<Name extends string> extends HandlerPose {
   carrot?: Hand;
 }
 
-type Landmarks<Name extends string> = Record<Name | 'halterRing' | 'lips', Point>;
+type Landmarks<Name extends string> = Record<Name | 'halterRing', Point> & { lips?: Point };
 
 /** Draws a person and the equipment in each hand, with every item under the glove that holds it. */
 export function drawPerson<Name extends string>(
@@ -40,7 +40,7 @@ export function drawPerson<Name extends string>(
     items[rope.spare].push(drawRopeFolds(spare));
   }
   if (whip) items[whip.hand].push(...drawWhip(hands[whip.hand], whip.tip));
-  if (carrot) items[carrot].push(...drawCarrot(hands[carrot], lips));
+  if (carrot && lips) items[carrot].push(...drawCarrot(hands[carrot], lips));
 
   const { farArm, figure, nearArm } = drawHandlerSide(person, hands);
   return {

@@ -1,10 +1,12 @@
 import type { Shape } from '../graphics/shapes';
 import type { Camera } from '../graphics/svg';
+import type { Diagram } from './diagram';
 
 export interface SceneBase {
   camera: Camera;
   /** Drawn first: the ground and the marks on it. */
   background: readonly Shape[];
-  /** Drawn last: arrows and diagrams. */
+  diagram?: Diagram;
+  /** Drawn last: arrows and other annotations. */
   overlay: readonly Shape[];
 }

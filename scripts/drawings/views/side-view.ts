@@ -13,21 +13,19 @@ export interface SideScene extends SceneBase {
   };
   /** The second person. When nobody holds the rope, it lies over the neck. */
   assistant?: Person<Landmark>;
-  /** Drawn behind the horse and in front of a far-side handler. */
+  /** Poles and blocks, drawn between the background and the horse. */
   obstacles?: readonly Shape[];
 }
 
 export function drawSideView(scene: SideScene): Shape[] {
-  const { backLayer, frontLayer, landmarks, neck } = drawHorseSide(scene.horse);
+  const { backLayer, frontLayer, headLayer, landmarks, neck } = drawHorseSide(scene.horse);
   const handler = drawPerson(scene.handler, landmarks);
   const assistant = scene.assistant ? flattenLayers(drawPerson(scene.assistant, landmarks)) : [];
   const isRopeHeld = Boolean(scene.handler.rope ?? scene.assistant?.rope);
   const looseRope = isRopeHeld ? [] : [drawRopeOverNeck(landmarks.halterRing, neck.mapSurface)];
+  const background = [...(scene.obstacles ?? []), ...backLayer, ...headLayer];
   const foreground = [...frontLayer, ...looseRope, ...assistant];
 
-  if (scene.handler.position[1] > 0)
-    return [...flattenLayers(handler), ...(scene.obstacles ?? []), ...backLayer, ...foreground];
-  const background = [...(scene.obstacles ?? []), ...backLayer];
   if (scene.handler.reachesBehindLeg) {
     return [...background, ...handler.farArm, ...foreground, ...handler.figure, ...handler.nearArm];
   }
