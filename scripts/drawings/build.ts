@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { Resvg } from '@resvg/resvg-js';
+import { Resvg, type RenderedImage } from '@resvg/resvg-js';
 import {
   generateDrawingsModule,
   generateThumbnailsModule,
@@ -9,6 +9,7 @@ import {
   type Drawing,
 } from './asset-modules';
 import { renderContactSheet } from './contact-sheet';
+import { encodeIndexedPng } from './graphics/indexed-png';
 import { backgrounds } from './graphics/palette';
 import { VIEW } from './graphics/svg';
 import { SCENES } from './scenes';
@@ -21,20 +22,23 @@ const LIST_IMAGE_WIDTH = 72;
 const SHEET_COLUMN_COUNT = 5;
 const SHEET_CELL_WIDTH = 350;
 
-function writeFile(directory: string, relativePath: string, content: string | Buffer) {
+function writeFile(directory: string, relativePath: string, content: string | Buffer): void {
   const path = join(directory, relativePath);
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, content);
 }
 
-function renderPng(svg: string, width: number, background?: string): Buffer {
+function rasterizeSvg(svg: string, width: number, background?: string): RenderedImage {
   return new Resvg(svg, {
     background,
     fitTo: { mode: 'width', value: width },
     font: { loadSystemFonts: false },
-  })
-    .render()
-    .asPng();
+  }).render();
+}
+
+function renderThumbnail(svg: string): Buffer {
+  const { pixels, width, height } = rasterizeSvg(svg, THUMBNAIL_WIDTH);
+  return encodeIndexedPng(pixels, width, height);
 }
 
 function renderDrawings(): Drawing[] {
@@ -49,26 +53,26 @@ function renderDrawings(): Drawing[] {
   });
 }
 
-function writeAssets(drawings: readonly Drawing[]) {
+function writeAssets(drawings: readonly Drawing[]): void {
   for (const { id, svg } of drawings) {
     writeFile(OUTPUT_DIRECTORY, `${id}.svg`, svg);
-    writeFile(OUTPUT_DIRECTORY, getThumbnailPath(id), renderPng(svg, THUMBNAIL_WIDTH));
+    writeFile(OUTPUT_DIRECTORY, getThumbnailPath(id), renderThumbnail(svg));
   }
   writeFile(OUTPUT_DIRECTORY, 'drawings.ts', generateDrawingsModule(drawings));
   writeFile(OUTPUT_DIRECTORY, 'thumbnails.ts', generateThumbnailsModule(drawings));
 }
 
-function writePreviews(drawings: readonly Drawing[], directory: string) {
+function writePreviews(drawings: readonly Drawing[], directory: string): void {
   for (const { id, svg } of drawings) {
-    writeFile(directory, `${id}.png`, renderPng(svg, VIEW.width, backgrounds.light));
+    writeFile(directory, `${id}.png`, rasterizeSvg(svg, VIEW.width, backgrounds.light).asPng());
   }
   const sheet = renderContactSheet(
     drawings.map(({ svg }) => svg),
     SHEET_COLUMN_COUNT,
   );
   for (const [theme, background] of Object.entries(backgrounds)) {
-    const renderSheet = (cellWidth: number) =>
-      renderPng(sheet, SHEET_COLUMN_COUNT * cellWidth, background);
+    const renderSheet = (cellWidth: number): Buffer =>
+      rasterizeSvg(sheet, SHEET_COLUMN_COUNT * cellWidth, background).asPng();
     writeFile(directory, `sheet-${theme}.png`, renderSheet(SHEET_CELL_WIDTH));
     writeFile(directory, `thumbnails-${theme}.png`, renderSheet(LIST_IMAGE_WIDTH));
   }

@@ -1,4 +1,4 @@
-/** World units are centimetres: x runs the way the horse faces, y runs up, angles are degrees. */
+/** World units are centimetres: x runs the way a side-on horse faces, y runs up, angles are degrees. */
 export type Point = readonly [x: number, y: number, corner?: 'sharp'];
 export type Cubic = readonly [Point, Point, Point, Point];
 export type Curve = readonly Cubic[];
@@ -11,12 +11,14 @@ export const subtractPoints = (a: Point, b: Point): Point => [a[0] - b[0], a[1] 
 export const scalePoint = (a: Point, factor: number): Point => [a[0] * factor, a[1] * factor, a[2]];
 export const markCorner = ([x, y]: Point): Point => [x, y, 'sharp'];
 export const flipY: Transform = ([x, y, corner]) => [x, -y, corner];
-export const getDistance = (a: Point, b: Point) => Math.hypot(b[0] - a[0], b[1] - a[1]);
-export const getHeading = (a: Point, b: Point) => Math.atan2(b[1] - a[1], b[0] - a[0]) / RADIANS;
-export const wrapAngle = (angle: number) => angle - 360 * Math.round(angle / 360);
-export const clampValue = (value: number, min: number, max: number) =>
+export const getDistance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
+export const getHeading = (a: Point, b: Point): number =>
+  Math.atan2(b[1] - a[1], b[0] - a[0]) / RADIANS;
+export const wrapAngle = (angle: number): number => angle - 360 * Math.round(angle / 360);
+export const clampValue = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
-export const interpolateValue = (a: number, b: number, ratio: number) => a + (b - a) * ratio;
+export const interpolateValue = (a: number, b: number, ratio: number): number =>
+  a + (b - a) * ratio;
 export const interpolatePoint = (a: Point, b: Point, ratio: number): Point => [
   interpolateValue(a[0], b[0], ratio),
   interpolateValue(a[1], b[1], ratio),
@@ -54,7 +56,7 @@ export function getCubicPoint([a, b, c, d]: Cubic, t: number): Point {
   );
 }
 
-export const getCubicHeading = (cubic: Cubic, t: number) =>
+export const getCubicHeading = (cubic: Cubic, t: number): number =>
   getHeading(getCubicPoint(cubic, t - 0.01), getCubicPoint(cubic, t + 0.01));
 
 /** Two-bone IK. Returns the middle joint; `side` 1 puts it anticlockwise of the root-to-tip line. */
@@ -78,8 +80,8 @@ export function solveMiddleJoint(
 /** A smooth curve through every point, with a corner at each one marked 'sharp'. */
 export function createSpline(points: readonly Point[], closed = false): Curve {
   const count = points.length;
-  const getPoint = (index: number) => points[(index + count) % count];
-  const getTangent = (index: number) => {
+  const getPoint = (index: number): Point => points[(index + count) % count];
+  const getTangent = (index: number): number | undefined => {
     if (getPoint(index)[2] || (!closed && (index === 0 || index === count - 1))) return undefined;
     const incoming = getHeading(getPoint(index - 1), getPoint(index));
     return incoming + wrapAngle(getHeading(getPoint(index), getPoint(index + 1)) - incoming) / 2;
@@ -91,7 +93,7 @@ export function createSpline(points: readonly Point[], closed = false): Curve {
     const startAngle = wrapAngle((start ?? 2 * chord - (end ?? chord)) - chord);
     const endAngle = wrapAngle((end ?? 2 * chord - (start ?? chord)) - chord);
     // This handle length makes evenly spaced points on a circle give a circle.
-    const getHandleLength = (angle: number) =>
+    const getHandleLength = (angle: number): number =>
       getDistance(from, to) / 3 / Math.cos((angle * RADIANS) / 2) ** 2;
     return [
       from,
@@ -127,4 +129,7 @@ export function mirrorOutlineX(half: readonly Point[]): Point[] {
   return [...half, ...half.slice(1, -1).reverse().map(flipX)];
 }
 
-export const mirrorPairX = (points: readonly Point[]) => [points, points.map(flipX)];
+export const mirrorPairX = (points: readonly Point[]): (readonly Point[])[] => [
+  points,
+  points.map(flipX),
+];

@@ -14,7 +14,7 @@ import {
 /**
  * A point drawn on the resting figure, and the bone that carries it. Bone 0 is the body and bone 1
  * the first of the limb; 2.5 sits on the joint between bones 2 and 3 and turns half with each.
- * A 'stretch' point follows no bone: it lies on flesh stretched between two anchors, like a hamstring.
+ * A 'stretch' point follows no bone: it scales with the distance between two anchors.
  */
 export type SkinPoint = readonly [x: number, y: number, bone: number | 'stretch', corner?: 'sharp'];
 export type Skin = (point: SkinPoint) => Point;
@@ -40,7 +40,7 @@ function stretchPoint(
   return createTransform(start, getHeading(start, end))([along * stretch, across, corner]);
 }
 
-export const getBoneLengths = (joints: readonly Point[]) =>
+export const getBoneLengths = (joints: readonly Point[]): number[] =>
   joints.slice(1).map((joint, index) => getDistance(joints[index], joint));
 
 export function bindSkin(
@@ -104,7 +104,7 @@ export function bindSkin(
 /** Skins one edge of a limb. Where it doubles back inside a folded joint, it becomes one crease. */
 export function skinEdge(skinPoint: Skin, edge: readonly SkinPoint[]): Point[] {
   const points = edge.map(skinPoint);
-  const isReversed = (index: number) => {
+  const isReversed = (index: number): boolean => {
     if (index + 1 >= edge.length) return false;
     const [x, y] = edge[index + 1];
     const expected = getHeading(points[index], skinPoint([x, y, edge[index][2]]));

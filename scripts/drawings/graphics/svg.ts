@@ -12,7 +12,7 @@ export interface Camera {
 // Whole numbers on a fine grid take a third fewer bytes than decimals on a coarse one.
 export const VIEW = { width: 1200, height: 900 };
 
-const formatNumbers = (values: number[]) => values.join(' ').replaceAll(' -', '-');
+const formatNumbers = (values: number[]): string => values.join(' ').replaceAll(' -', '-');
 
 function formatPathData(curve: Curve, projectPoint: Transform): string {
   const [startX, startY] = projectPoint(curve[0][0]);
@@ -41,12 +41,12 @@ function formatElement(
 
 export function renderSvg(shapes: readonly Shape[], camera: Camera): string {
   const zoom = VIEW.width / camera.width;
-  const scaleLength = (length: number) => Math.round(length * zoom * 10) / 10;
+  const scaleLength = (length: number): number => Math.round(length * zoom * 10) / 10;
   const projectPoint: Transform = ([x, y]) => [
     Math.round(VIEW.width / 2 + (x - camera.center[0]) * (camera.mirrored ? -zoom : zoom)),
     Math.round(VIEW.height / 2 - (y - camera.center[1]) * zoom),
   ];
-  const formatShape = (shape: Shape) => {
+  const formatShape = (shape: Shape): string => {
     const paint = {
       fill: shape.fill,
       stroke: shape.stroke === palette.outline ? undefined : (shape.stroke ?? 'none'),

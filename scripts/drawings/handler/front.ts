@@ -8,7 +8,7 @@ import {
   type Transform,
 } from '../graphics/geometry';
 import { palette } from '../graphics/palette';
-import { drawLines, drawSolid } from '../graphics/shapes';
+import { drawLines, drawSolid, type Shape } from '../graphics/shapes';
 import { drawHandlerArm, drawHandlerFace, drawHandlerHeadgear } from './parts';
 
 /** The handler faces the viewer and looks towards the horse's tail, which is at negative x. */
@@ -18,6 +18,12 @@ export interface HandlerFrontPose {
   lean: number;
   /** The world position of the hand nearer to the tail. The other arm hangs. */
   treatHand: Point;
+}
+
+interface HandlerFront {
+  figure: Shape[];
+  treatArm: Shape[];
+  ropeHand: Point;
 }
 
 // Outlines are one half, with x the distance from the midline.
@@ -57,13 +63,17 @@ const ZIP: Point[] = [
 ];
 const WAIST: Point = [0, 96];
 
-export function drawHandlerFront({ position, lean, treatHand }: HandlerFrontPose) {
+export function drawHandlerFront({ position, lean, treatHand }: HandlerFrontPose): HandlerFront {
   const mapToWorld = createTransform(position);
   const transformTrunk = createTransform(addPoints(position, WAIST), lean, WAIST);
   const transformHead: Transform = (point) =>
     createTransform(transformTrunk([0, 145]), 12)(flipX(point));
   // `mirrorArm` sets the side to which the elbow bends, so that both elbows point outwards.
-  const drawArm = (shoulder: Point, hand: Point, mirrorArm: Transform = (point) => point) =>
+  const drawArm = (
+    shoulder: Point,
+    hand: Point,
+    mirrorArm: Transform = (point) => point,
+  ): Shape[] =>
     drawHandlerArm(
       {
         shoulder: mirrorArm(transformTrunk(shoulder)),

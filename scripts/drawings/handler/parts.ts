@@ -58,7 +58,7 @@ export function drawHandlerArm(pose: ArmPose, mapToWorld: Transform): Shape[] {
 }
 
 /** Drawn before the jacket, whose collar covers the neck. */
-export const drawHandlerFace = (transformHead: Transform) =>
+export const drawHandlerFace = (transformHead: Transform): Shape =>
   drawSolid(palette.skin, FACE.map(transformHead));
 
 export function drawHandlerHeadgear(transformHead: Transform, hairFill: string): Shape[] {

@@ -84,7 +84,7 @@ export const OPEN_HAND: SkinPoint[] = [
   [1.2, 83.5, 2, 'sharp'],
 ];
 
-const createFingerLines = (startY: number, endY: number) =>
+const createFingerLines = (startY: number, endY: number): SkinPoint[][] =>
   [-2.4, -0.6].map((x): SkinPoint[] => [
     [x, startY, 2],
     [x, endY, 2],

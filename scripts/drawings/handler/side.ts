@@ -90,10 +90,14 @@ export function drawHandlerSide(pose: HandlerPose, hands: Record<Hand, Point>): 
   const transformHead: Transform = (point) =>
     mapToWorld(createTransform(transformTrunk(NECK), point[1] < -5 ? -lean : -lookDown)(point));
 
-  const drawLimb = (fill: string, back: Point[], front: Point[]) =>
+  const drawLimb = (fill: string, back: Point[], front: Point[]): Shape =>
     drawOpenShape(fill, createSpline([...back, ...front.reverse()].map(mapToWorld)));
 
-  const drawBootedLeg = ({ toe, tilt = 0 }: FootTarget, breechesFill: string, bootFill: string) => {
+  const drawBootedLeg = (
+    { toe, tilt = 0 }: FootTarget,
+    breechesFill: string,
+    bootFill: string,
+  ): Shape[] => {
     const [thigh, shin] = getBoneLengths(LEG);
     const ankle = createTransform(toe, -tilt, TOE)(ANKLE);
     const joints = [hip, solveMiddleJoint(hip, ankle, thigh, shin, 1), ankle, toe];
@@ -104,7 +108,7 @@ export function drawHandlerSide(pose: HandlerPose, hands: Record<Hand, Point>): 
     ];
   };
 
-  const drawArm = (hand: Hand) =>
+  const drawArm = (hand: Hand): Shape[] =>
     drawHandlerArm(
       {
         shoulder: transformTrunk(ARM[0]),

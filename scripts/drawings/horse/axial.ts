@@ -107,7 +107,7 @@ function drawAxialLeg(leg: AxialLegShape, transformLeg: Transform, depth: 'near'
   return paintLeg(outline, sock, AXIAL_HOOF.map(transformLeg), depth);
 }
 
-const drawFarLeg = (leg: AxialLegShape, bodyX: number, sign: number, hoof: AxialHoof) =>
+const drawFarLeg = (leg: AxialLegShape, bodyX: number, sign: number, hoof: AxialHoof): Shape[] =>
   drawAxialLeg(leg, createLegTransform(leg, bodyX, sign, hoof, FAR_GROUND_Y), 'far');
 
 function drawBarrel({ shoulderX, hipX }: HorseAxialPose): Shape {
@@ -129,7 +129,7 @@ function drawNeck({ shoulderX, poll }: HorseAxialPose): Shape {
 
 /** Hangs from the crest between `base` and `top`, on the side of x given by `sign`. */
 function drawAxialMane(base: Point, top: Point, sign: number): Shape {
-  const getPoint = (ratio: number, offset: number) =>
+  const getPoint = (ratio: number, offset: number): Point =>
     addPoints(interpolatePoint(base, top, ratio), [sign * offset, 0]);
   const locks = [0.72, 0.46, 0.2].flatMap((ratio) => [
     getPoint(ratio + 0.1, 9),
@@ -146,9 +146,9 @@ function drawAxialTail({ hipX, tail }: HorseAxialPose): Shape[] {
     [hipX + 1, 66],
   ];
   const midline: Cubic = [[hipX, DOCK_HEIGHT], first, second, tip];
-  const getPoint = (along: number, across: number) =>
+  const getPoint = (along: number, across: number): Point =>
     movePoint(getCubicPoint(midline, along), getCubicHeading(midline, along) + 90, across);
-  const getEdge = (sign: number) =>
+  const getEdge = (sign: number): Point[] =>
     TAIL_PROFILE.map(([along, halfWidth]) => getPoint(along, sign * halfWidth));
   const locks = [
     getPoint(0.98, 5.5),
@@ -179,7 +179,7 @@ function drawNearLegs(
   muscles: readonly Side[],
 ): Shape[] {
   return drawOrder.flatMap((side) => {
-    const mapPoints = (points: readonly Point[]) => points.map(transforms[side]);
+    const mapPoints = (points: readonly Point[]): Point[] => points.map(transforms[side]);
     return [
       ...drawAxialLeg(leg, transforms[side], 'near'),
       drawFill(palette.outline, 0.14, mapPoints(leg.shadow)),

@@ -93,8 +93,9 @@ export function drawFrontHead(poll: Point, turn: number): { shapes: Shape[]; hal
     corner,
   ];
   const transformJaw: Transform = (point) => addPoints(transformFace(point), [-turn * 7, 0]);
-  const mapOutline = (half: Point[]) => mirrorOutlineX(half).map(transformFace);
-  const mapPair = (points: Point[]) => mirrorPairX(points).map((side) => side.map(transformFace));
+  const mapOutline = (half: Point[]): Point[] => mirrorOutlineX(half).map(transformFace);
+  const mapPair = (points: Point[]): Point[][] =>
+    mirrorPairX(points).map((side) => side.map(transformFace));
   const moveToRidge = createTransform([turn * 2.5, 0]);
   return {
     shapes: [

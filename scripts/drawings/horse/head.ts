@@ -145,7 +145,7 @@ const HALTER: Point[][] = [
 ];
 
 export function drawHead(transformHead: Transform): Shape[] {
-  const mapPoints = (points: Point[]) => points.map(transformHead);
+  const mapPoints = (points: Point[]): Point[] => points.map(transformHead);
   return [
     drawSolid(palette.coatFar, mapPoints(FAR_EAR)),
     drawOpenShape(palette.coat, createSpline(mapPoints(OUTLINE))),

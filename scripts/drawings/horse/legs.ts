@@ -36,7 +36,7 @@ const STIFLE_RATIO = 0.45;
 const HOCK_RANGE = [-22, 110];
 const MAX_SHOULDER_SLIDE = 7;
 
-const isPlanted = ({ toe, planted }: HoofTarget) => planted ?? toe[1] === 0;
+const isPlanted = ({ toe, planted }: HoofTarget): boolean => planted ?? toe[1] === 0;
 
 function swingBones(rest: readonly Point[], root: Point, angles: readonly number[]): Point[] {
   const joints = [root];
@@ -92,7 +92,7 @@ function solveHindLeg(target: HoofTarget, transformBody: Transform): Point[] {
   const hip = transformBody(rest[0]);
   const foot = solveFoot(HIND_LEG, target, transformBody);
   const [fetlock] = foot;
-  const foldLeg = (hock: number, swing = 0) =>
+  const foldLeg = (hock: number, swing = 0): Point[] =>
     swingBones(rest, hip, [swing + hock * STIFLE_RATIO, swing, swing + hock]);
   let [minAngle, maxAngle] = HOCK_RANGE;
   while (maxAngle - minAngle > 0.05) {

@@ -132,7 +132,7 @@ export function poseMuscles(
   neck: Neck,
   skinForeleg: Skin,
   skinHindLeg: Skin,
-) {
+): Record<Muscle, Point[]> {
   return {
     back: BACK.map(transformTrunk),
     frontBack: FRONT_BACK.map(transformTrunk),
@@ -149,6 +149,18 @@ export function poseMuscles(
   };
 }
 
-export type Muscle = keyof ReturnType<typeof poseMuscles>;
+export type Muscle =
+  | 'back'
+  | 'frontBack'
+  | 'loin'
+  | 'abdominals'
+  | 'ribs'
+  | 'upperNeck'
+  | 'poll'
+  | 'shoulder'
+  | 'triceps'
+  | 'pectorals'
+  | 'hindquarters'
+  | 'hamstrings';
 
 export const NECK_MUSCLES: readonly Muscle[] = ['upperNeck', 'poll'];

@@ -78,7 +78,7 @@ export function poseNeck(transformBody: Transform, { poll, throatlatch, face }: 
   return { crest, droop, mapSurface };
 }
 
-/** [where a lock starts, where it ends, its length]; even locks read as a saw blade. */
+/** [where a lock starts, where it ends, its length]; irregular values avoid a sawtooth edge. */
 const LOCKS = [
   [0.97, 0.82, 10],
   [0.82, 0.72, 12.5],
@@ -89,7 +89,7 @@ const LOCKS = [
 ];
 
 export function drawMane({ crest }: Neck): Shape[] {
-  const getManePoint = (along: number, depth: number) =>
+  const getManePoint = (along: number, depth: number): Point =>
     movePoint(
       getCubicPoint(crest, along),
       interpolateValue(getCubicHeading(crest, along) - 90, -90, 0.5),

@@ -28,13 +28,13 @@ const POLL_X = 172;
 const SPINE_STEP_COUNT = 100;
 const DOCK_POSITION: Point = [-26, 0];
 const OVERHEAD_BODY: Point[] = [
-  [-33, 0],
-  [-26, 20],
-  [0, 28],
-  [24, 27],
-  [50, 29],
-  [84, 23],
-  [110, 23],
+  [-34, 0],
+  [-23, 21],
+  [2, 29],
+  [25, 26.5],
+  [52, 30],
+  [86, 22],
+  [110, 22.5],
   [126, 14.5],
   [148, 11],
   [POLL_X, 8.5],
@@ -90,7 +90,7 @@ const OVERHEAD_BLAZE: Point[] = [
 
 export function drawHorseOverhead(pose: HorseOverheadPose): Shape[] {
   const { heading, bodyBend = 0, neckBend = 0, pollBend = 0, neckScale = 1, tailSwing = 0 } = pose;
-  const getSpineHeading = (along: number) =>
+  const getSpineHeading = (along: number): number =>
     heading +
     bodyBend * clampValue(along / NECK_BASE_X, 0, 1) +
     neckBend * clampValue((along - NECK_BASE_X) / (POLL_X - NECK_BASE_X), 0, 1);

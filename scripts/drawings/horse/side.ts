@@ -111,13 +111,13 @@ export function drawHorseSide(pose: HorseSidePose): HorseSide {
   ];
   const muscles = poseMuscles(transformTrunk, neck, skinForeleg, skinHindLeg);
   // The neck muscles lie under the mane; the others lie over the near legs.
-  const drawMuscleLayer = (isNeckLayer: boolean) =>
+  const drawMuscleLayer = (isNeckLayer: boolean): Shape[] =>
     drawMuscles(
       pose.muscles
         .filter((name) => NECK_MUSCLES.includes(name) === isNeckLayer)
         .map((name) => muscles[name]),
     );
-  const getLegDetails = (kind: 'shadows' | 'creases') => [
+  const getLegDetails = (kind: 'shadows' | 'creases'): Point[][] => [
     ...FORELEG[kind].map((points) => points.map(skinForeleg)),
     ...HIND_LEG[kind].map((points) => points.map(skinHindLeg)),
   ];

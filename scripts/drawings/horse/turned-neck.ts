@@ -7,7 +7,7 @@ import {
   type Transform,
 } from '../graphics/geometry';
 import { palette } from '../graphics/palette';
-import { drawSolid, type Shape } from '../graphics/shapes';
+import { drawFill, drawSolid, type Shape } from '../graphics/shapes';
 import { THROATLATCH } from './head';
 import { drawMuscles } from './muscles';
 import { poseNeck, type Neck } from './neck';
@@ -44,18 +44,20 @@ export function drawTurnedNeck(apex: Point, transformHead: Transform): Shape[] {
     bottom,
     markCorner(throatlatch),
   ];
-  const getManePoint = (ratio: number, depth: number) =>
+  const getManePoint = (ratio: number, depth: number): Point =>
     addPoints(interpolatePoint(apex, poll, ratio), [depth * 0.5, -depth]);
+  const locks = [0.98, 0.74, 0.5].flatMap((ratio) => [
+    getManePoint(ratio - 0.06, 8),
+    markCorner(getManePoint(ratio - 0.22, 11)),
+    markCorner(getManePoint(ratio - 0.19, 6)),
+  ]);
   const mane = [
-    markCorner(moveToApex([-7, 6])),
-    getManePoint(0.15, -1),
-    getManePoint(0.55, -2),
+    markCorner(moveToApex([-10, 8])),
+    getManePoint(0.14, 1),
+    getManePoint(0.55, 0),
     markCorner(getManePoint(1, -1)),
-    ...[0.85, 0.55, 0.25].flatMap((ratio) => [
-      markCorner(getManePoint(ratio, 10)),
-      markCorner(getManePoint(ratio - 0.08, 6)),
-    ]),
-    moveToApex([3.5, -4]),
+    ...locks,
+    moveToApex([3.5, -7]),
   ];
   const muscle = [
     moveToApex([6, -13]),
@@ -65,7 +67,14 @@ export function drawTurnedNeck(apex: Point, transformHead: Transform): Shape[] {
     interpolatePoint(crestMiddle, bottom, 0.42),
     moveToApex([-2, -18]),
   ];
+  const innerShadow = [
+    markCorner(moveToApex([-4, -6])),
+    moveToApex([-26, -6]),
+    markCorner(transformHead([14, 0])),
+    markCorner(bottom),
+  ];
   return [
+    drawFill(palette.outline, 0.2, innerShadow),
     drawSolid(palette.coat, outline),
     ...drawMuscles([muscle]),
     drawSolid(palette.hair, mane),

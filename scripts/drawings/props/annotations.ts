@@ -35,10 +35,10 @@ function drawShaft(route: readonly Point[], heads: readonly Shape[], scale = 1):
 const LARGE_ARROW_SCALE = 1.4;
 
 /** For diagrams and wide cameras, where a normal arrow is too thin. */
-export const drawLargeArrow = (...route: Point[]) =>
+export const drawLargeArrow = (...route: Point[]): Shape[] =>
   drawShaft(route, [drawArrowHead(route, LARGE_ARROW_SCALE)], LARGE_ARROW_SCALE);
 
-export const drawArrow = (...route: Point[]) => drawShaft(route, [drawArrowHead(route)]);
+export const drawArrow = (...route: Point[]): Shape[] => drawShaft(route, [drawArrowHead(route)]);
 
 export function drawDoubleArrow(...route: Point[]): Shape[] {
   const heads = [route, [...route].reverse()].map((points) =>
@@ -47,7 +47,7 @@ export function drawDoubleArrow(...route: Point[]): Shape[] {
   return drawShaft(route, heads, LARGE_ARROW_SCALE);
 }
 
-export const drawStopBar = ([x, y]: Point) =>
+export const drawStopBar = ([x, y]: Point): Shape[] =>
   drawShaft(
     [
       [x, y - 11],

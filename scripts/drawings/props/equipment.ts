@@ -16,7 +16,8 @@ import { drawLines, drawSolid, type Shape } from '../graphics/shapes';
 const ROPE_WIDTH = 1.4;
 
 export function drawRope(from: Point, to: Point, sag: number): Shape {
-  const getHandle = (ratio: number) => addPoints(interpolatePoint(from, to, ratio), [0, -sag]);
+  const getHandle = (ratio: number): Point =>
+    addPoints(interpolatePoint(from, to, ratio), [0, -sag]);
   return {
     curves: [[[from, getHandle(0.2), getHandle(0.7), to]]],
     stroke: palette.rope,

@@ -26,7 +26,7 @@ const POLE_BAND_COUNT = 5;
 
 /** A striped pole whose `nearEnd` faces the viewer. */
 export function drawPole(nearEnd: Point, farEnd: Point): Shape[] {
-  const getBand = (index: number) =>
+  const getBand = (index: number): Point[] =>
     [index, index + 1].map((edge) => interpolatePoint(nearEnd, farEnd, edge / POLE_BAND_COUNT));
   return [
     drawLines(palette.outline, 2 * POLE_RADIUS + OUTLINE_WIDTH, [nearEnd, farEnd]),
@@ -40,7 +40,7 @@ export function drawPole(nearEnd: Point, farEnd: Point): Shape[] {
 }
 
 /** Lies across the horse's path at `x`, seen nearly end on. */
-export const drawGroundPole = (x: number) => drawPole([x - 15, -25], [x + 9, 16]);
+export const drawGroundPole = (x: number): Shape[] => drawPole([x - 15, -25], [x + 9, 16]);
 
 const BLOCK: Point[] = [
   [-11, 0],
@@ -87,7 +87,8 @@ const CONE_BAND: Point[] = [
 ];
 
 export function drawCone(position: Point): Shape[] {
-  const mapPoints = (points: Point[]) => points.map(markCorner).map(createTransform(position));
+  const mapPoints = (points: Point[]): Point[] =>
+    points.map(markCorner).map(createTransform(position));
   return [
     drawSolid(palette.cone, mapPoints(CONE_BASE)),
     drawSolid(palette.cone, mapPoints(CONE_BODY)),
@@ -110,7 +111,7 @@ const FENCE_FAR_SCALE = 0.72;
 
 /** A post-and-rail fence that runs away from the viewer. */
 export function drawFence(nearEnd: Point, farEnd: Point): Shape[] {
-  const getPoint = (along: number, heightRatio: number) =>
+  const getPoint = (along: number, heightRatio: number): Point =>
     addPoints(interpolatePoint(nearEnd, farEnd, along), [
       0,
       FENCE_HEIGHT * heightRatio * interpolateValue(1, FENCE_FAR_SCALE, along),

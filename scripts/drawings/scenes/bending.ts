@@ -17,7 +17,7 @@ export const chinToGirth: BendScene = {
   view: 'bend',
   ...BEND_STAGE,
   horse: { ...SQUARE_LEGS, neckApex: [124, 152], poll: [92, 134], face: -146, muscles: [] },
-  handler: { position: [46, -13], lean: 4, treatHand: [10, 72] },
+  handler: { position: [42, -13], lean: 2, treatHand: [16, 74] },
   diagram: {
     panel: BEND_PANEL,
     focus: [-32, 52],

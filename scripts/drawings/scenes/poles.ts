@@ -6,8 +6,8 @@ import type { SideScene } from '../views/side-view';
 import { BACKING_HANDLER, ROPE_IN_BOTH_HANDS, WALKING } from './presets';
 
 const POLE_STAGE = {
-  camera: { center: [24, 70], width: 356, mirrored: true },
-  background: [drawGround([24, -14], [174, 47])],
+  camera: { center: [24, 68], width: 356, mirrored: true },
+  background: [drawGround([24, -17], [174, 46])],
 } satisfies Partial<SideScene>;
 
 const POLE_POSITIONS = [-111, -37, 40, 115];
@@ -24,11 +24,10 @@ const SUPPORTING_LEGS = {
 
 const POLE_HANDLER: Person<Landmark> = {
   ...WALKING,
-  position: [110, -48],
+  position: [104, -52],
   lookDown: 8,
-  nearFoot: { toe: [36, 4], tilt: -12 },
-  nearHand: [121, 40],
-  farHand: [146, 68],
+  nearHand: [117, 35],
+  farHand: [142, 66],
   rope: ROPE_IN_BOTH_HANDS,
 };
 

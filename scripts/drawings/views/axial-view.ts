@@ -14,7 +14,8 @@ export interface AxialScene extends SceneBase {
 export function drawAxialView(scene: AxialScene): Shape[] {
   const { shapes, halterRing } =
     scene.view === 'front' ? drawHorseFront(scene.horse) : drawHorseRear(scene.horse);
-  const drawFigure = (person: Person<never>) => flattenLayers(drawPerson(person, { halterRing }));
+  const drawFigure = (person: Person<never>): Shape[] =>
+    flattenLayers(drawPerson(person, { halterRing }));
   return [
     ...(scene.assistant ? drawFigure(scene.assistant) : []),
     ...shapes,

@@ -20,11 +20,11 @@ type Landmarks<Name extends string> = Record<Name | 'halterRing', Point> & { lip
 /** Draws a person and the equipment in each hand, with every item under the glove that holds it. */
 export function drawPerson<Name extends string>(
   person: Person<Name>,
-  landmarks: Landmarks<Name>,
+  landmarks: Landmarks<NoInfer<Name>>,
 ): HandlerLayers {
   const { rope, whip, carrot } = person;
   const { halterRing, lips } = landmarks;
-  const resolveTarget = (target: HandTarget<Name>) =>
+  const resolveTarget = (target: HandTarget<Name>): Point =>
     'landmark' in target ? addPoints(landmarks[target.landmark], target.offset ?? [0, 0]) : target;
   const hands = {
     nearHand: resolveTarget(person.nearHand),
@@ -50,7 +50,7 @@ export function drawPerson<Name extends string>(
   };
 }
 
-export const flattenLayers = ({ farArm, figure, nearArm }: HandlerLayers) => [
+export const flattenLayers = ({ farArm, figure, nearArm }: HandlerLayers): Shape[] => [
   ...farArm,
   ...figure,
   ...nearArm,
