@@ -58,7 +58,9 @@ export const horses = sqliteTable(
     check('horses_name', isBetween(sql`length(${table.name})`, 1, LIMITS.maxNameLength)),
     check('horses_limitations', isNote(table.limitations)),
     check('horses_vet_note', isNote(table.vetNote)),
-    uniqueIndex('horses_single_active').on(table.isActive).where(sql`is_active = 1`),
+    uniqueIndex('horses_single_active')
+      .on(table.isActive)
+      .where(sql`is_active = 1`),
   ],
 );
 

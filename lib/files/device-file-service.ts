@@ -21,7 +21,7 @@ async function pickFile(): Promise<PickedFile | null> {
   }
   const file = selection.result;
   // Despite its declared type, the native `size` is null when the metadata cannot be read.
-  return { sizeBytes: file.size ?? 0, readText: () => file.text() };
+  return { sizeBytes: file.size ?? 0, readBytes: () => file.bytes() };
 }
 
 export function createDeviceFileService(): FileService {

@@ -6,7 +6,7 @@ export interface OutgoingFile {
 
 export interface PickedFile {
   sizeBytes: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 /** The system's share sheet and file picker. */

@@ -57,10 +57,10 @@ describe('shareFile', () => {
 
 describe('pickFile', () => {
   const pickFileAsync = File.pickFileAsync as jest.Mock;
-  const readText = jest.fn();
+  const readBytes = jest.fn();
 
   function setSelectedFile(size: number | null): void {
-    pickFileAsync.mockResolvedValue({ canceled: false, result: { size, text: readText } });
+    pickFileAsync.mockResolvedValue({ canceled: false, result: { size, bytes: readBytes } });
   }
 
   beforeEach(() => setSelectedFile(2048));
@@ -79,7 +79,7 @@ describe('pickFile', () => {
 
   it('reports the size without reading the content', async () => {
     await expect(service.pickFile()).resolves.toMatchObject({ sizeBytes: 2048 });
-    expect(readText).not.toHaveBeenCalled();
+    expect(readBytes).not.toHaveBeenCalled();
   });
 
   it('reports an unknown size as 0', async () => {
@@ -89,10 +89,10 @@ describe('pickFile', () => {
   });
 
   it('reads the content on request', async () => {
-    readText.mockResolvedValue('{"horses":[]}');
+    readBytes.mockResolvedValue(Uint8Array.of(123, 125));
 
     const file = await service.pickFile();
 
-    await expect(file?.readText()).resolves.toBe('{"horses":[]}');
+    await expect(file?.readBytes()).resolves.toEqual(Uint8Array.of(123, 125));
   });
 });
