@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Paywall } from '@/components/purchase/paywall';
+import { ReminderStatus } from '@/components/reminders/reminder-status';
+import { ReminderSwitch } from '@/components/reminders/reminder-switch';
+import { Card } from '@/components/ui/card';
+import { QueryBoundary } from '@/components/ui/query-boundary';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section, TextSection } from '@/components/ui/section';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { REMINDER_OFFSETS } from '@/db/column-types';
+import { useHorseScheduleQuery } from '@/hooks/use-database-queries';
+import { useActiveHorse, useIsAllowed } from '@/hooks/use-ownership';
+import { useToday } from '@/hooks/use-today';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const horse = useActiveHorse();
+  const query = useHorseScheduleQuery(horse, useToday());
+  const isUnlocked = useIsAllowed({ feature: 'reminders' });
+  if (!isUnlocked) return <Paywall />;
+
+  return (
+    <StackScreen title={t('reminders.title')} caption={horse.name}>
+      <QueryBoundary query={query}>
+        {(schedule) => (
+          <ScrollContent>
+            <Section title={t('reminders.heading')}>
+              <Card>
+                {REMINDER_OFFSETS.map((offsetMin) => (
+                  <ReminderSwitch key={offsetMin} schedule={schedule} offsetMin={offsetMin} />
+                ))}
+              </Card>
+            </Section>
+            {schedule.enabledReminders.length > 0 ? (
+              <ReminderStatus horseId={horse.id} />
+            ) : (
+              <TextSection title={t('reminders.nextHeading')} text={t('reminders.noneEnabled')} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

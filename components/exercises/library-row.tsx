@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Exercise } from '@/content/types';
+import { useAccessGate } from '@/hooks/purchase/use-access-gate';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsAllowed } from '@/hooks/use-ownership';
+
+import { ExcludedLabel } from './excluded-label';
+import { ExerciseCard } from './exercise-card';
+import { GoalTags } from './goal-tags';
+
+interface LibraryRowProps {
+  exercise: Exercise;
+  isExcluded: boolean;
+}
+
+export const LibraryRow = memo(function LibraryRow({
+  exercise,
+  isExcluded,
+}: LibraryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireAccess = useAccessGate();
+  const request = { exerciseIds: [exercise.id] };
+  const isLocked = !useIsAllowed(request);
+  const title = isExcluded
+    ? `${t(exercise.titleKey)}, ${t('exercise.excluded')}`
+    : t(exercise.titleKey);
+
+  function openDetail(): void {
+    requireAccess(request, () =>
+      navigation.navigate('ExerciseDetail', { exerciseId: exercise.id }),
+    );
+  }
+
+  return (
+    <ExerciseCard
+      exercise={exercise}
+      aria-label={isLocked ? t('common.locked', { title }) : title}
+      trailingIcon={isLocked ? 'lock-outline' : 'chevron-right'}
+      onPress={openDetail}
+    >
+      {isExcluded ? <ExcludedLabel /> : <GoalTags goals={exercise.goals} />}
+    </ExerciseCard>
+  );
+});

@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useOwnership } from '@/hooks/use-ownership';
+import { isAllowed, type AccessRequest } from '@/lib/access/access-rules';
+
+/**
+ * Returns a function that runs `action` if `request` is allowed. Otherwise it opens the Paywall,
+ * and runs `action` on return if the user has unlocked the full version there.
+ */
+export function useAccessGate(): (request: AccessRequest, action: () => void) => void {
+  const navigation = useAppNavigation();
+  const ownership = useOwnership();
+  const pendingRef = useRef<{ request: AccessRequest; action: () => void } | null>(null);
+
+  const onFocus = useEffectEvent(() => {
+    const pending = pendingRef.current;
+    pendingRef.current = null;
+    if (pending && isAllowed(ownership, pending.request)) pending.action();
+  });
+  useEffect(() => navigation.addListener('focus', () => onFocus()), [navigation]);
+
+  return function requireAccess(request, action) {
+    if (isAllowed(ownership, request)) {
+      action();
+      return;
+    }
+    pendingRef.current = { request, action };
+    navigation.navigate('Paywall');
+  };
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Horse } from '@/db/records';
+import { useAccessGate } from '@/hooks/purchase/use-access-gate';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFeedback } from '@/hooks/use-feedback';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useTask } from '@/hooks/use-task';
+import type { SessionOutline } from '@/lib/session/session-outline';
+import { findUnfinishedSession } from '@/lib/session/session-queries';
+import { startSession, toAccessRequest } from '@/lib/session/session-writes';
+
+/** Returns a function that opens the runner. It asks before replacing an unfinished session. */
+export function useStartSession(horse: Horse): (outline: SessionOutline) => void {
+  const { t } = useTranslation();
+  const { database, refreshData } = useRuntime();
+  const navigation = useAppNavigation();
+  const { showDialog } = useFeedback();
+  const requireAccess = useAccessGate();
+  const runTask = useTask();
+
+  async function chooseSession(): Promise<'resume' | 'new' | null> {
+    if (!(await findUnfinishedSession(database, horse.id))) return 'new';
+    return showDialog({
+      title: t('resume.title'),
+      message: t('resume.conflictMessage'),
+      choices: [
+        { value: 'resume', label: t('resume.action') },
+        { value: 'new', label: t('resume.startNew'), isDestructive: true },
+      ],
+      dismissLabel: t('common.cancel'),
+    });
+  }
+
+  async function openRunner(outline: SessionOutline): Promise<void> {
+    const choice = await chooseSession();
+    if (choice === null) return;
+    if (choice === 'new') {
+      await startSession(database, horse, outline);
+      await refreshData();
+    }
+    navigation.navigate('Session', { horseId: horse.id, isNew: choice === 'new' });
+  }
+
+  return (outline) =>
+    requireAccess(toAccessRequest(horse.id, outline), () => runTask(() => openRunner(outline)));
+}

@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+
+import type { Horse } from '@/db/records';
+import type { Ownership } from '@/lib/access/access-queries';
+import { isAllowed, type AccessRequest } from '@/lib/access/access-rules';
+
+export const OwnershipContext = createContext<Ownership | null>(null);
+
+export function useOwnership(): Ownership {
+  const ownership = use(OwnershipContext);
+  if (!ownership) throw new Error('useOwnership was called outside OwnershipContext');
+  return ownership;
+}
+
+/** For screens after onboarding, where at least one horse exists. */
+export function useActiveHorse(): Horse {
+  const { horses } = useOwnership();
+  return horses.find((horse) => horse.isActive) ?? horses[0];
+}
+
+export function useHorse(horseId: string): Horse | undefined {
+  return useOwnership().horses.find((horse) => horse.id === horseId);
+}
+
+export function useIsAllowed(request: AccessRequest): boolean {
+  return isAllowed(useOwnership(), request);
+}
