@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeekGrid } from '@/components/plan/week-grid';
-import { WeekStepper } from '@/components/plan/week-stepper';
+import { WeekStepper } from '@/components/form/week-stepper';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { getExercise } from '@/content/exercises';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeekGrid } from '@/components/plan/week-grid';
-import { WeekStepper } from '@/components/plan/week-stepper';
+import { WeekStepper } from '@/components/form/week-stepper';
 import { Paywall } from '@/components/purchase/paywall';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';

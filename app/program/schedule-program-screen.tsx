@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/form/field-error';
 import { FormScreen } from '@/components/form/form-screen';
 import { SessionTimeField } from '@/components/plan/session-time-field';
-import { WeekStepper } from '@/components/plan/week-stepper';
+import { WeekStepper } from '@/components/form/week-stepper';
 import { Banner } from '@/components/ui/banner';
 import { CheckboxChips } from '@/components/ui/chip-group';
 import { Section } from '@/components/ui/section';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestoreSummary } from '@/components/settings/restore-summary';
-import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressMeter } from '@/components/ui/progress-meter';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
@@ -64,7 +64,13 @@ export function RestoreScreen({ navigation }: RouteProps<'Restore'>): ReactEleme
         {selection.status === 'valid' && (
           <RestoreSummary createdAt={selection.backup.createdAt} preview={selection.preview} />
         )}
-        <AppText color="secondaryText">{t('restore.intro')}</AppText>
+        {selection.status === 'none' && (
+          <EmptyState
+            icon="backup-restore"
+            title={t('settings.data')}
+            message={t('restore.intro')}
+          />
+        )}
       </ScrollContent>
     </StackScreen>
   );

@@ -27,12 +27,10 @@ const PickerRow = memo(function PickerRow({
   isSelected,
   onToggle,
 }: PickerRowProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <ExerciseCard
       exercise={exercise}
       role="checkbox"
-      aria-label={t(exercise.titleKey)}
       aria-checked={isSelected}
       trailingIcon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
       onPress={() => onToggle(exercise)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -46,22 +46,20 @@ export function ExerciseSearchBar({ search }: { search: ExerciseSearch }): React
           />
         )}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <GoalFilter goal={search.goal} onChange={search.setGoal} />
-      </ScrollView>
+      <GoalFilter goal={search.goal} onChange={search.setGoal} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   field: {
-    marginHorizontal: SPACING.lg,
     paddingLeft: SPACING.md,
     borderRadius: RADII.control,
     borderWidth: 1,
@@ -72,8 +70,8 @@ const useStyles = createStylesHook((colors) => ({
     ...TEXT_VARIANTS.body,
     flex: 1,
     minWidth: 0,
+    paddingHorizontal: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
     color: colors.text,
   },
-  chips: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { RadioChips } from '@/components/ui/chip-group';
+import { SPACING } from '@/constants/theme';
 import { GOAL_IDS, type GoalId } from '@/content/types';
 
 interface GoalFilterProps {
@@ -19,5 +21,21 @@ export const GoalFilter = memo(function GoalFilter({
     value,
     label: t(`goals.${value ?? 'all'}`),
   }));
-  return <RadioChips label={t('horse.goals')} options={options} value={goal} onChange={onChange} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <RadioChips label={t('horse.goals')} options={options} value={goal} onChange={onChange} />
+    </ScrollView>
+  );
+});
+
+// The chips scroll through the page's gutters to the edges of the screen.
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg },
 });

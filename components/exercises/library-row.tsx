@@ -24,9 +24,10 @@ export const LibraryRow = memo(function LibraryRow({
   const requireAccess = useAccessGate();
   const request = { exerciseIds: [exercise.id] };
   const isLocked = !useIsAllowed(request);
-  const title = isExcluded
-    ? `${t(exercise.titleKey)}, ${t('exercise.excluded')}`
-    : t(exercise.titleKey);
+  const tags = isExcluded
+    ? [t('exercise.excluded')]
+    : exercise.goals.map((goal) => t(`goals.${goal}`));
+  const title = [t(exercise.titleKey), ...tags].join(', ');
 
   function openDetail(): void {
     requireAccess(request, () =>

@@ -1,38 +1,47 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RadioChips } from '@/components/ui/chip-group';
 import { useDateFormatter } from '@/hooks/use-language';
-import type { LocalDate } from '@/lib/dates/local-date';
+import { getWeekStart, listWeekDates } from '@/lib/dates/local-date';
 
-import { DatePickerDialog } from './date-picker-dialog';
-import { PickerButton } from './picker-button';
+import { PickerField, type PickerProps } from './picker-field';
+import { WeekStepper } from './week-stepper';
 
-interface DateFieldProps {
-  value: LocalDate;
-  onChange: (date: LocalDate) => void;
-  disabled?: boolean;
-}
-
-export function DateField({ value, onChange, disabled }: DateFieldProps): ReactElement {
+/** Shows one week at a time, because the days of a month grid are too small for a gloved thumb. */
+function DatePicker({ value, onChange }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const [isOpen, setIsOpen] = useState(false);
+  const [weekStart, setWeekStart] = useState(getWeekStart(value));
+  const options = listWeekDates(weekStart).map((date) => ({
+    value: date,
+    label: formatDate(date, 'shortWeekdayDayMonth'),
+  }));
   return (
     <>
-      <PickerButton
-        icon="calendar-outline"
+      <WeekStepper weekStart={weekStart} onChange={setWeekStart} />
+      <RadioChips
         label={t('log.date')}
-        valueText={formatDate(value, 'full')}
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
+        options={options}
+        value={value}
+        onChange={onChange}
+        minChipWidth="48%"
       />
-      {isOpen && (
-        <DatePickerDialog
-          initialDate={value}
-          onConfirm={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </>
+  );
+}
+
+/** Edits a LocalDate. */
+export function DateField(props: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const formatDate = useDateFormatter();
+  return (
+    <PickerField
+      {...props}
+      icon="calendar-outline"
+      label={t('log.date')}
+      valueText={formatDate(props.value, 'full')}
+      renderPicker={(pickerProps) => <DatePicker {...pickerProps} />}
+    />
   );
 }

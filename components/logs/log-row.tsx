@@ -22,7 +22,8 @@ export const LogRow = memo(function LogRow({ log }: { log: SessionLog }): ReactE
   const date = formatDate(log.localDate, 'full');
   const duration = t('units.minutes', { minutes: toDurationMinutes(log.durationSec) });
   const exercises = formatLogItems(log.items, t);
-  const spokenParts = [date, duration, formatMood(log.mood, t), exercises, log.notes];
+  const timing = `${log.localTime} · ${duration}`;
+  const spokenParts = [formatMood(log.mood, t), date, timing, exercises, log.notes];
 
   return (
     <PressableCard
@@ -30,13 +31,14 @@ export const LogRow = memo(function LogRow({ log }: { log: SessionLog }): ReactE
       onPress={() => navigation.navigate('LogEntry', { logId: log.id })}
     >
       <View style={layout.row}>
-        <RowLabel label={date} hint={`${log.localTime} · ${duration}`} />
         <View style={styles.mood}>
           <Icon name={MOOD_ICONS[log.mood]} size={28} color="accent" />
           <AppText variant="caption" color="accent">
             {t(`moods.${log.mood}`)}
           </AppText>
         </View>
+        <RowLabel label={date} hint={timing} />
+        <Icon name="chevron-right" />
       </View>
       {exercises !== '' && <AppText variant="footnote">{exercises}</AppText>}
       {log.notes !== null && (

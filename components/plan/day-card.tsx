@@ -40,15 +40,11 @@ interface DayCardProps {
 export function DayCard({ date, day, isToday, isLogged, onPress }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const dateLabel = formatDate(date, 'shortWeekdayDayMonth');
   const type = day?.type ?? 'empty';
   const typeLabel = t(`plan.types.${type}`);
   const details = day?.type === 'session' ? describeSession(day, t) : null;
-  const spokenParts = [
-    formatDate(date, 'weekdayDayMonth'),
-    typeLabel,
-    details,
-    isLogged && t('common.done'),
-  ];
+  const spokenParts = [dateLabel, typeLabel, details, isLogged && t('common.done')];
 
   return (
     <PressableCard
@@ -59,7 +55,7 @@ export function DayCard({ date, day, isToday, isLogged, onPress }: DayCardProps)
     >
       <View style={layout.tightRow}>
         <AppText variant="label" color={isToday ? 'accent' : 'secondaryText'} style={layout.fill}>
-          {formatDate(date, 'shortWeekdayDayMonth')}
+          {dateLabel}
         </AppText>
         {isLogged && <Icon name="check-circle" size={20} color="success" />}
       </View>

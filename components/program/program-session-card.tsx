@@ -31,16 +31,13 @@ export function ProgramSessionCard({
   const title = t(session.titleKey);
   const summary = `${t(`places.${session.setting}`)} · ${t('units.minutes', { minutes: estimateMinutes(outline.items) })}`;
   const equipment = formatEquipment(listEquipment(outline), t);
-  const spokenParts = [
-    isLocked ? t('common.locked', { title }) : title,
-    isDone && t('common.done'),
-    summary,
-    equipment,
-  ];
+  const description = [title, summary, equipment, isDone && t('common.done')]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <PressableCard
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={isLocked ? t('common.locked', { title: description }) : description}
       highlighted={isNext}
       onPress={onPress}
       style={layout.row}

@@ -40,9 +40,9 @@ export function ProgramWeek({ week, renderSession }: ProgramWeekProps): ReactEle
         style={layout.row}
       >
         <View style={layout.fill}>
-          <Section title={title} note={t('purchase.title')} />
+          <Section title={title} />
         </View>
-        <Icon name="chevron-right" />
+        <Icon name="lock-outline" />
       </Touchable>
       {sessions.map(renderSession)}
     </View>

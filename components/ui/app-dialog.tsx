@@ -48,7 +48,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   surface: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 364,
     maxHeight: '86%',
     borderRadius: RADII.hero,
     borderWidth: 1,

@@ -1,67 +1,84 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 
 import { layout } from '@/constants/layout';
 import { toggleItem } from '@/lib/collections/toggle-item';
 
 import { Chip } from './chip';
 
-interface ChipGroupProps<Value> {
+interface ChipOptions<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
+  /** Aligns the chips in columns. */
+  minChipWidth?: DimensionValue;
+  disabled?: boolean;
 }
 
-interface RadioChipsProps<Value> extends ChipGroupProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
+interface ChipGroupProps<Value> extends ChipOptions<Value> {
+  chipRole: 'radio' | 'checkbox';
+  checkedValues: readonly Value[];
+  onPress: (value: Value) => void;
 }
 
-export function RadioChips<Value>({
+function ChipGroup<Value>({
   label,
   options,
-  value,
-  onChange,
-}: RadioChipsProps<Value>): ReactElement {
+  minChipWidth,
+  disabled,
+  chipRole,
+  checkedValues,
+  onPress,
+}: ChipGroupProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={layout.wrap}>
+    <View
+      role={chipRole === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+      style={layout.wrap}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
-          role="radio"
+          role={chipRole}
           label={option.label}
-          checked={option.value === value}
-          onPress={() => onChange(option.value)}
+          checked={checkedValues.includes(option.value)}
+          minWidth={minChipWidth}
+          disabled={disabled}
+          onPress={() => onPress(option.value)}
         />
       ))}
     </View>
   );
 }
 
-interface CheckboxChipsProps<Value> extends ChipGroupProps<Value> {
+interface RadioChipsProps<Value> extends ChipOptions<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function RadioChips<Value>({
+  value,
+  onChange,
+  ...props
+}: RadioChipsProps<Value>): ReactElement {
+  return <ChipGroup {...props} chipRole="radio" checkedValues={[value]} onPress={onChange} />;
+}
+
+interface CheckboxChipsProps<Value> extends ChipOptions<Value> {
   values: readonly Value[];
   onChange: (values: Value[]) => void;
-  disabled?: boolean;
 }
 
 export function CheckboxChips<Value>({
-  label,
-  options,
   values,
   onChange,
-  disabled,
+  ...props
 }: CheckboxChipsProps<Value>): ReactElement {
   return (
-    <View role="group" aria-label={label} style={layout.wrap}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="checkbox"
-          label={option.label}
-          checked={values.includes(option.value)}
-          disabled={disabled}
-          onPress={() => onChange(toggleItem(values, option.value))}
-        />
-      ))}
-    </View>
+    <ChipGroup
+      {...props}
+      chipRole="checkbox"
+      checkedValues={values}
+      onPress={(value) => onChange(toggleItem(values, value))}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import type { DimensionValue } from 'react-native';
 
-import { RADII } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -12,6 +13,8 @@ interface ChipProps {
   checked: boolean;
   onPress: () => void;
   accessibleName?: string;
+  /** Replaces the padding as the means of sizing the chip. */
+  minWidth?: DimensionValue;
   disabled?: boolean;
 }
 
@@ -19,6 +22,7 @@ export function Chip({
   label,
   checked,
   accessibleName = label,
+  minWidth,
   ...props
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +31,7 @@ export function Chip({
       {...props}
       aria-label={accessibleName}
       aria-checked={checked}
-      style={[styles.chip, checked && styles.checked]}
+      style={[styles.chip, minWidth ? { minWidth } : styles.padded, checked && styles.checked]}
     >
       <AppText variant="label" color={checked ? 'onAccent' : 'secondaryText'} centered>
         {label}
@@ -40,11 +44,12 @@ const useStyles = createStylesHook((colors) => ({
   chip: {
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.backdrop,
   },
+  padded: { paddingHorizontal: 14 },
   checked: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOwnership } from '@/hooks/use-ownership';
@@ -13,12 +13,13 @@ export function useAccessGate(): (request: AccessRequest, action: () => void) =>
   const ownership = useOwnership();
   const pendingRef = useRef<{ request: AccessRequest; action: () => void } | null>(null);
 
-  const onFocus = useEffectEvent(() => {
-    const pending = pendingRef.current;
-    pendingRef.current = null;
-    if (pending && isAllowed(ownership, pending.request)) pending.action();
-  });
-  useEffect(() => navigation.addListener('focus', () => onFocus()), [navigation]);
+  useEffect(() => {
+    return navigation.addListener('focus', () => {
+      const pending = pendingRef.current;
+      pendingRef.current = null;
+      if (pending && isAllowed(ownership, pending.request)) pending.action();
+    });
+  }, [navigation, ownership]);
 
   return function requireAccess(request, action) {
     if (isAllowed(ownership, request)) {

@@ -55,17 +55,3 @@ export function getWeekRange(weekStart: LocalDate): DateRange {
 export function listWeekDates(weekStart: LocalDate): LocalDate[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addLocalDays(weekStart, index));
 }
-
-interface ClockTime {
-  hours: number;
-  minutes: number;
-}
-
-export function splitLocalTime(time: LocalTime): ClockTime {
-  const [hours, minutes] = time.split(':').map(Number);
-  return { hours, minutes };
-}
-
-export function joinLocalTime({ hours, minutes }: ClockTime): LocalTime {
-  return [hours, minutes].map((part) => String(part).padStart(2, '0')).join(':');
-}
