@@ -15,7 +15,7 @@ function restrictImports(files, forbiddenDirectories) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.*/', 'android/', 'ios/', 'test-results/'] },
   expoConfig,
   {
     files: ['**/*.config.js'],

@@ -9,9 +9,9 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transform: { '\\.(mp3|m4a|wav)$': '<rootDir>/test/support/sound-transformer.js' },
-  // nanoid and color resolve to ES modules, which Babel must compile.
+  // nanoid resolves to an ES module, which Babel must compile.
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(nanoid|color|'),
+    pattern.replace('(?!(', '(?!(nanoid|'),
   ),
   // The first test of a file includes Babel's compilation of the app when the cache is empty.
   testTimeout: 180_000,

@@ -1,8 +1,8 @@
-const { basename } = require('node:path');
+const { basename, dirname } = require('node:path');
 
-/** Resolves a required sound file to its file name, so that tests can tell clips apart. */
+/** Resolves a required sound to "<directory>/<file name>", so that tests can tell clips apart. */
 module.exports = {
   process: (_source, filePath) => ({
-    code: `module.exports = ${JSON.stringify(basename(filePath))};`,
+    code: `module.exports = '${basename(dirname(filePath))}/${basename(filePath)}';`,
   }),
 };
