@@ -74,15 +74,31 @@ export function useUnfinishedSessionQuery(
   );
 }
 
-/** Returns a function that updates the cached session, unless it was logged or discarded. */
-export function useUnfinishedSessionCache(): (session: UnfinishedSession) => void {
+interface SessionCache {
+  /** Ignores a session that was logged or discarded in the meantime. */
+  updateSession: (session: UnfinishedSession) => void;
+  replaceSession: (session: UnfinishedSession) => void;
+}
+
+/** A write to an unfinished session affects no other query, so it updates the cache directly. */
+export function useUnfinishedSessionCache(): SessionCache {
   const { queryClient } = useRuntime();
-  return (session) => {
-    queryClient.setQueryData<UnfinishedSession | null>(
-      ['database', 'unfinishedSession', session.horseId],
-      (cached) => (cached?.id === session.id ? session : cached),
-    );
-  };
+  const getKey = (session: UnfinishedSession): string[] => [
+    'database',
+    'unfinishedSession',
+    session.horseId,
+  ];
+
+  function replaceSession(session: UnfinishedSession): void {
+    queryClient.setQueryData(getKey(session), session);
+  }
+
+  function updateSession(session: UnfinishedSession): void {
+    const cached = queryClient.getQueryData<UnfinishedSession | null>(getKey(session));
+    if (cached?.id === session.id) replaceSession(session);
+  }
+
+  return { updateSession, replaceSession };
 }
 
 export function useLogbookQuery(horseId: string): UseInfiniteQueryResult<SessionLog[]> {

@@ -10,6 +10,9 @@ import { createReminderSync, type ReminderSync } from './reminders/reminder-sync
 import type { Services } from './services';
 import type { SettingsStore } from './settings/settings-store';
 
+/** Reminders are rebuilt after the screen has updated, or after this delay at the latest. */
+const MAX_REBUILD_DELAY_MS = 500;
+
 /** The objects that live as long as the app runs. */
 export interface Runtime {
   services: Services;
@@ -47,7 +50,7 @@ export function createRuntime(
     // A form takes its initial values from the first result, so no outdated one may stay cached.
     queryClient.removeQueries({ queryKey: ['database'], type: 'inactive' });
     await queryClient.invalidateQueries({ queryKey: ['database'] });
-    void reminderSync.rebuild();
+    requestIdleCallback(reminderSync.rebuild, { timeout: MAX_REBUILD_DELAY_MS });
   }
 
   return {

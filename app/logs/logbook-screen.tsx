@@ -45,6 +45,7 @@ export function LogbookScreen(): ReactElement {
             data={logs}
             renderItem={({ item }) => <LogRow log={item} />}
             initialNumToRender={6}
+            windowSize={5}
             onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
             ListHeaderComponent={
               <Button

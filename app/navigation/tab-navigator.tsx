@@ -5,6 +5,7 @@ import { LibraryScreen } from '@/app/library/library-screen';
 import { LogbookScreen } from '@/app/logs/logbook-screen';
 import { PlanScreen } from '@/app/plan/plan-screen';
 import { ProgramsScreen } from '@/app/program/programs-screen';
+import { useRunnerPreload } from '@/app/session/use-runner-preload';
 import { TodayScreen } from '@/app/today/today-screen';
 import { TabBar } from '@/components/navigation/tab-bar';
 import { useReminderTaps } from '@/hooks/reminders/use-reminder-taps';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   useReminderTaps();
   useTimeZoneReload();
+  useRunnerPreload();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgramCard } from '@/components/program/program-card';
@@ -23,6 +23,8 @@ export function ProgramsScreen(): ReactElement {
   const startSession = useStartSession(horse);
   const progress = getProgramProgress(query.data ?? []);
   const { nextSession } = progress;
+  // The first week fills the screen. The others render after the first frame.
+  const weeks = useDeferredValue(WEEKS, WEEKS.slice(0, 1));
 
   const nextButton = query.isSuccess && nextSession && (
     <Button
@@ -38,7 +40,7 @@ export function ProgramsScreen(): ReactElement {
         {(loggedSessionIds) => (
           <ScrollContent>
             <ProgramCard horseId={horse.id} progress={progress} />
-            {WEEKS.map((week) => (
+            {weeks.map((week) => (
               <ProgramWeek
                 key={week}
                 week={week}

@@ -11,6 +11,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RadioChips } from '@/components/ui/chip-group';
+import { Deferred } from '@/components/ui/deferred';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
@@ -68,8 +69,10 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           )}
           <RestorePurchaseButton />
         </Section>
-        <DataSection />
-        <AboutSections />
+        <Deferred>
+          <DataSection />
+          <AboutSections />
+        </Deferred>
       </ScrollContent>
     </StackScreen>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,9 +15,22 @@ const INITIAL_ROW_COUNT = 8;
 
 interface ExerciseBrowserProps {
   exercises: readonly Exercise[];
-  /** Must return a memoized component, because it is called on every keystroke. */
+  /** Must return a memoized component, so that hiding a row does not render it again. */
   renderRow: (exercise: Exercise) => ReactElement;
 }
+
+interface FilteredRowProps extends Pick<ExerciseBrowserProps, 'renderRow'> {
+  exercise: Exercise;
+  isHidden: boolean;
+}
+
+const FilteredRow = memo(function FilteredRow({
+  exercise,
+  isHidden,
+  renderRow,
+}: FilteredRowProps): ReactElement {
+  return <View style={isHidden && styles.hidden}>{renderRow(exercise)}</View>;
+});
 
 /** A pinned search bar over a list. Rows that do not match are hidden, not unmounted. */
 export function ExerciseBrowser({ exercises, renderRow }: ExerciseBrowserProps): ReactElement {
@@ -36,9 +49,12 @@ export function ExerciseBrowser({ exercises, renderRow }: ExerciseBrowserProps):
       <ExerciseSearchBar search={search} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.list}>
         {exercises.slice(0, rowCount).map((exercise) => (
-          <View key={exercise.id} style={!search.matchingIds.has(exercise.id) && styles.hidden}>
-            {renderRow(exercise)}
-          </View>
+          <FilteredRow
+            key={exercise.id}
+            exercise={exercise}
+            isHidden={!search.matchingIds.has(exercise.id)}
+            renderRow={renderRow}
+          />
         ))}
         {!hasMatch && (
           <EmptyState

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
+import { Deferred } from '@/components/ui/deferred';
 import { IconRow } from '@/components/ui/icon-row';
 import { Section, TextSection } from '@/components/ui/section';
 import { layout } from '@/constants/layout';
@@ -38,23 +39,25 @@ export const ExerciseGuide = memo(function ExerciseGuide({
           </View>
         ))}
       </Section>
-      <TextSection title={t('exercise.oneRep')} text={t(exercise.repMeaningKey)} />
-      <TextSection title={t('exercise.settingNote')} text={t(exercise.settingNoteKey)} />
-      <Section title={t('exercise.stopSigns')}>
-        <View style={styles.caution}>
-          {exercise.stopSignKeys.map((stopSignKey) => (
-            <IconRow
-              key={stopSignKey}
-              icon="hand-back-right-outline"
-              iconColor="warning"
-              text={t(stopSignKey)}
-            />
-          ))}
-          <AppText variant="label" color="warning">
-            {t('exercise.stopAdvice')}
-          </AppText>
-        </View>
-      </Section>
+      <Deferred>
+        <TextSection title={t('exercise.oneRep')} text={t(exercise.repMeaningKey)} />
+        <TextSection title={t('exercise.settingNote')} text={t(exercise.settingNoteKey)} />
+        <Section title={t('exercise.stopSigns')}>
+          <View style={styles.caution}>
+            {exercise.stopSignKeys.map((stopSignKey) => (
+              <IconRow
+                key={stopSignKey}
+                icon="hand-back-right-outline"
+                iconColor="warning"
+                text={t(stopSignKey)}
+              />
+            ))}
+            <AppText variant="label" color="warning">
+              {t('exercise.stopAdvice')}
+            </AppText>
+          </View>
+        </Section>
+      </Deferred>
     </>
   );
 });

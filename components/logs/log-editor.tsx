@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
 import { TimeField } from '@/components/form/time-field';
 import { ReadOnlyBanner } from '@/components/horses/read-only-banner';
+import { Deferred } from '@/components/ui/deferred';
 import { Section } from '@/components/ui/section';
 import { layout } from '@/constants/layout';
 import type { SessionLog } from '@/db/records';
@@ -85,8 +86,10 @@ export function LogEditor({ initialLog, form, onSaved, children }: LogEditorProp
       <Section title={t('log.notes')} note={t('common.optional')}>
         <TextField control={form.control} name="notes" label={t('log.notes')} multiline />
       </Section>
-      <LogItemsField form={form} />
-      {children}
+      <Deferred>
+        <LogItemsField form={form} />
+        {children}
+      </Deferred>
     </FormScreen>
   );
 }

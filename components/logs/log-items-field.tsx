@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useController, useFieldArray } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useController, useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,9 +58,14 @@ function LogItemCard({ form, index, exerciseId, onRemove }: LogItemCardProps): R
   );
 }
 
-export function LogItemsField({ form }: { form: LogForm }): ReactElement {
+export const LogItemsField = memo(function LogItemsField({
+  form,
+}: {
+  form: LogForm;
+}): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
+  const { disabled } = useFormState({ control: form.control });
   return (
     <Section title={t('exercise.listLabel')}>
       {fields.map(({ id, exerciseId }, index) => (
@@ -72,7 +77,7 @@ export function LogItemsField({ form }: { form: LogForm }): ReactElement {
           onRemove={() => remove(index)}
         />
       ))}
-      {!form.formState.disabled && (
+      {!disabled && (
         <AddExercisesButton
           currentCount={fields.length}
           onAdd={(exercises) => append(exercises.map(toDraftItem), { shouldFocus: false })}
@@ -80,7 +85,7 @@ export function LogItemsField({ form }: { form: LogForm }): ReactElement {
       )}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },

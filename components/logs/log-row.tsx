@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { toDurationMinutes } from '@/lib/logs/log-form';
 
 import { MOOD_ICONS } from './mood-icons';
 
-export const LogRow = memo(function LogRow({ log }: { log: SessionLog }): ReactElement {
+function LogCard({ log }: { log: SessionLog }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatDate = useDateFormatter();
@@ -51,7 +52,13 @@ export const LogRow = memo(function LogRow({ log }: { log: SessionLog }): ReactE
       )}
     </PressableCard>
   );
-});
+}
+
+// A refetch creates new objects for every log that changed position, so rows compare by value.
+export const LogRow = memo(
+  LogCard,
+  (previous, next) => replaceEqualDeep(previous.log, next.log) === previous.log,
+);
 
 const styles = StyleSheet.create({
   mood: { minWidth: 56, alignItems: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useFieldArray, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { NumberField } from '@/components/form/number-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
 import { layout } from '@/constants/layout';
+import { LIMITS } from '@/constants/limits';
 import type { Exercise } from '@/content/types';
 import { getExerciseTitle } from '@/lib/i18n/record-texts';
 import {
@@ -20,18 +21,22 @@ import {
 } from '@/lib/plan/plan-form';
 import { toDefaultItem } from '@/lib/session/session-outline';
 
+/** Enough rows to fill the screen. The others render after the first frame. */
+const INITIAL_ROW_COUNT = 3;
+
 interface PlanItemsFieldProps {
   control: Control<PlanDayFormValues, unknown, PlanDayFormResult>;
   excludedExerciseIds: readonly string[];
 }
 
-export function PlanItemsField({
+export const PlanItemsField = memo(function PlanItemsField({
   control,
   excludedExerciseIds,
 }: PlanItemsFieldProps): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove, move } = useFieldArray({ control, name: 'items' });
   const { errors } = useFormState({ control, name: 'items' });
+  const rowCount = useDeferredValue(LIMITS.maxItemCount, INITIAL_ROW_COUNT);
 
   function addExercises(exercises: Exercise[]): void {
     append(exercises.map(toDefaultItem).map(toPlanItemFormValues), { shouldFocus: false });
@@ -40,7 +45,7 @@ export function PlanItemsField({
   return (
     <Section title={t('exercise.listLabel')}>
       <FieldError messageKey={errors.items?.root?.message ?? errors.items?.message} />
-      {fields.map(({ id, exerciseId }, index) => {
+      {fields.slice(0, rowCount).map(({ id, exerciseId }, index) => {
         const title = getExerciseTitle(exerciseId, t);
         return (
           <ExerciseEditorCard key={id} exerciseId={exerciseId} onRemove={() => remove(index)}>
@@ -79,7 +84,7 @@ export function PlanItemsField({
       <AddExercisesButton currentCount={fields.length} onAdd={addExercises} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   moveButtons: { flexDirection: 'row', alignItems: 'flex-end' },

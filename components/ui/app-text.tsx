@@ -1,15 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { TextProps } from 'react-native';
-import { Text } from 'react-native-paper';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TEXT_VARIANTS, type ColorRole, type TextVariant } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
   centered?: boolean;
-  children: ReactNode;
 }
 
 export function AppText({
@@ -19,10 +17,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
-  const colorAndAlignment = {
-    color: colors[color],
-    textAlign: centered ? 'center' : 'left',
-  } as const;
-  return <Text {...textProps} style={[TEXT_VARIANTS[variant], colorAndAlignment, style]} />;
+  const colorStyles = useColorStyles();
+  return (
+    <Text
+      {...textProps}
+      style={[styles[variant], colorStyles[color], centered && styles.centered, style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });
+
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

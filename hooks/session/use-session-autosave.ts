@@ -13,11 +13,11 @@ export interface SessionAutosave {
 /** Each save writes the whole session, so a successful one makes up for earlier failures. */
 export function useSessionAutosave(): SessionAutosave {
   const { database } = useRuntime();
-  const updateCache = useUnfinishedSessionCache();
+  const cache = useUnfinishedSessionCache();
   const [hasFailed, setHasFailed] = useState(false);
 
   async function saveSession(session: UnfinishedSession): Promise<void> {
-    updateCache(session);
+    cache.updateSession(session);
     try {
       await updateUnfinishedSession(database, session);
       setHasFailed(false);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Horse } from '@/db/records';
 import { useAccessGate } from '@/hooks/purchase/use-access-gate';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useUnfinishedSessionCache } from '@/hooks/use-database-queries';
 import { useFeedback } from '@/hooks/use-feedback';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTask } from '@/hooks/use-task';
@@ -13,7 +14,8 @@ import { startSession, toAccessRequest } from '@/lib/session/session-writes';
 /** Returns a function that opens the runner. It asks before replacing an unfinished session. */
 export function useStartSession(horse: Horse): (outline: SessionOutline) => void {
   const { t } = useTranslation();
-  const { database, refreshData } = useRuntime();
+  const { database } = useRuntime();
+  const cache = useUnfinishedSessionCache();
   const navigation = useAppNavigation();
   const { showDialog } = useFeedback();
   const requireAccess = useAccessGate();
@@ -35,10 +37,7 @@ export function useStartSession(horse: Horse): (outline: SessionOutline) => void
   async function openRunner(outline: SessionOutline): Promise<void> {
     const choice = await chooseSession();
     if (choice === null) return;
-    if (choice === 'new') {
-      await startSession(database, horse, outline);
-      await refreshData();
-    }
+    if (choice === 'new') cache.replaceSession(await startSession(database, horse, outline));
     navigation.navigate('Session', { horseId: horse.id, isNew: choice === 'new' });
   }
 

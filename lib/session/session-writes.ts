@@ -24,20 +24,23 @@ export function startSession(
   database: Database,
   horse: Horse,
   outline: SessionOutline,
-): Promise<void> {
+): Promise<UnfinishedSession> {
+  const session: UnfinishedSession = {
+    id: nanoid(),
+    horseId: horse.id,
+    source: outline.source,
+    programSessionId: outline.programSessionId,
+    steps: createSteps(outline.items, horse.excludedExerciseIds),
+    stepIndex: 0,
+    elapsedMs: 0,
+    lastActiveAt: Date.now(),
+    isAwaitingLog: false,
+    logDraft: null,
+  };
   return runAuthorizedWrite(database, toAccessRequest(horse.id, outline), async (transaction) => {
     await transaction.delete(unfinishedSessions).where(eq(unfinishedSessions.horseId, horse.id));
-    await transaction.insert(unfinishedSessions).values({
-      id: nanoid(),
-      horseId: horse.id,
-      source: outline.source,
-      programSessionId: outline.programSessionId,
-      steps: createSteps(outline.items, horse.excludedExerciseIds),
-      stepIndex: 0,
-      elapsedMs: 0,
-      lastActiveAt: Date.now(),
-      isAwaitingLog: false,
-    });
+    await transaction.insert(unfinishedSessions).values(session);
+    return session;
   });
 }
 

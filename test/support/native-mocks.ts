@@ -21,3 +21,6 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', decimalSeparator: '.' }]),
   getCalendars: () => [{ timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }],
 }));
+
+// React Native provides this global, and Node does not.
+global.requestIdleCallback = (callback) => setTimeout(callback, 0);
