@@ -4,8 +4,8 @@ import { SPACING } from './theme';
 
 /** Arrangements that most components share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

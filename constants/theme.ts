@@ -57,6 +57,7 @@ export const LIGHT_COLORS = {
   liveIndicator: PALETTE.green300,
   pressed: 'rgba(100, 116, 139, 0.24)',
   scrim: 'rgba(15, 23, 42, 0.5)',
+  lockOverlay: 'rgba(2, 6, 23, 0.25)',
 };
 
 export type ColorRole = keyof typeof LIGHT_COLORS;
@@ -85,6 +86,7 @@ export const DARK_COLORS: ThemeColors = {
   liveIndicator: PALETTE.green300,
   pressed: 'rgba(203, 213, 225, 0.2)',
   scrim: 'rgba(2, 6, 23, 0.75)',
+  lockOverlay: 'rgba(2, 6, 23, 0.25)',
 };
 
 export const FONT_FAMILIES = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold' };
@@ -116,7 +118,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
-export const RADII = { control: 8, card: 10, hero: 14, pill: 999 };
+export const RADII = { control: 8, card: 10, large: 14, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 48;
 

@@ -22,7 +22,7 @@ export interface SessionStep {
   repsDone: number;
   /** True until a rep is counted or the step is left with Next. */
   skipped: boolean;
-  /** Marked "not for this horse" when the session started. */
+  /** Marked "not for this horse" when the runner was last opened. */
   excluded: boolean;
 }
 

@@ -181,6 +181,8 @@ export const unfinishedSessions = sqliteTable(
     programSessionId: text('program_session_id'),
     steps: text('steps', { mode: 'json' }).$type<SessionStep[]>().notNull(),
     stepIndex: integer('step_index').notNull(),
+    /** Dates the log. A rep counted after a long absence moves it to that visit. */
+    startedAt: integer('started_at').notNull(),
     elapsedMs: integer('elapsed_ms').notNull(),
     lastActiveAt: integer('last_active_at').notNull(),
     /** True once the exercises are over and only the log entry remains. */

@@ -112,10 +112,7 @@ export function DevPanel({
         value={permission}
         onChange={(value) => reminders.state.setState({ permission: value })}
       />
-      <PanelButton
-        label="Restart the app"
-        onPress={() => runWithAppClosed(() => new Promise((resolve) => setTimeout(resolve)))}
-      />
+      <PanelButton label="Restart the app" onPress={() => runWithAppClosed(async () => {})} />
       <Text style={styles.heading}>
         Scheduled reminders ({pending.length}). Press one to open it.
       </Text>

@@ -7,11 +7,16 @@ import { DevFrame } from './dev-frame';
 import { DevPanel } from './dev-panel';
 import { devServices } from './dev-services';
 
+/** Lets the statements that the closed app had queued finish. */
+const SHUTDOWN_DELAY_MS = 1000;
+
 function DevRoot(): ReactElement {
   const [isAppRunning, setIsAppRunning] = useState(true);
 
   async function runWithAppClosed(action: () => Promise<void>): Promise<void> {
     setIsAppRunning(false);
+    await devServices.openDatabase();
+    await new Promise((resolve) => setTimeout(resolve, SHUTDOWN_DELAY_MS));
     await action().finally(() => setIsAppRunning(true));
   }
 

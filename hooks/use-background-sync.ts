@@ -28,12 +28,12 @@ export function useBackgroundSync(): void {
 
   // Runs at launch too. Notification texts are translated when they are scheduled.
   useEffect(() => {
-    void reminderSync.rebuild();
+    void reminderSync.rebuildSchedule();
   }, [reminderSync, language]);
 
   useAppStateEvent('active', () => {
     syncLanguage(i18n, settingsStore);
     checkEntitlement();
-    void reminderSync.rebuild();
+    void reminderSync.rebuildSchedule();
   });
 }

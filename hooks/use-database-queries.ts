@@ -24,6 +24,7 @@ import { findUnfinishedSession } from '@/lib/session/session-queries';
 import { useRuntime } from './use-runtime';
 
 const LOG_PAGE_SIZE = 20;
+const SESSION_KEY = 'unfinishedSession';
 
 // Every key starts with 'database', which is what `refreshData` invalidates after a write.
 
@@ -69,7 +70,7 @@ export function useHorseScheduleQuery(
 export function useUnfinishedSessionQuery(
   horseId: string,
 ): UseQueryResult<UnfinishedSession | null> {
-  return useDatabaseQuery(['unfinishedSession', horseId], (database) =>
+  return useDatabaseQuery([SESSION_KEY, horseId], (database) =>
     findUnfinishedSession(database, horseId),
   );
 }
@@ -85,7 +86,7 @@ export function useUnfinishedSessionCache(): SessionCache {
   const { queryClient } = useRuntime();
   const getKey = (session: UnfinishedSession): string[] => [
     'database',
-    'unfinishedSession',
+    SESSION_KEY,
     session.horseId,
   ];
 

@@ -7,13 +7,13 @@ import { useTask } from './use-task';
 
 export function useSetting<Key extends keyof Settings>(
   key: Key,
-): [Settings[Key], (value: Settings[Key]) => void] {
+): [Settings[Key], (value: Settings[Key]) => Promise<boolean>] {
   const { settingsStore } = useRuntime();
   const runTask = useTask();
   const value = useStore(settingsStore, (state) => state.stored[key] ?? DEFAULT_SETTINGS[key]);
 
-  function setValue(newValue: Settings[Key]): void {
-    void runTask(() => settingsStore.getState().updateSettings({ [key]: newValue }));
+  function setValue(newValue: Settings[Key]): Promise<boolean> {
+    return runTask(() => settingsStore.getState().updateSettings({ [key]: newValue }));
   }
 
   return [value, setValue];

@@ -50,7 +50,7 @@ export function createRuntime(
     // A form takes its initial values from the first result, so no outdated one may stay cached.
     queryClient.removeQueries({ queryKey: ['database'], type: 'inactive' });
     await queryClient.invalidateQueries({ queryKey: ['database'] });
-    requestIdleCallback(reminderSync.rebuild, { timeout: MAX_REBUILD_DELAY_MS });
+    requestIdleCallback(reminderSync.rebuildSchedule, { timeout: MAX_REBUILD_DELAY_MS });
   }
 
   return {

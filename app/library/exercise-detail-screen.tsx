@@ -8,6 +8,7 @@ import { ExerciseGuide } from '@/components/exercises/exercise-guide';
 import { GoalTags } from '@/components/exercises/goal-tags';
 import { Paywall } from '@/components/purchase/paywall';
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextSection } from '@/components/ui/section';
@@ -52,6 +53,7 @@ export function ExerciseDetailScreen({
           title={t('exercise.dose')}
           text={exercise.sided ? t('exercise.sidedDose', { dose }) : dose}
         />
+        {exercise.kickingRange && <Banner tone="warning" message={t('exercise.kickingRange')} />}
         <ExerciseGuide exercise={exercise} />
         <TextSection
           title={t('places.label')}

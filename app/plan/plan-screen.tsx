@@ -33,7 +33,7 @@ export function PlanScreen({
     });
   }
 
-  const copyWeek = useCopyWeek(horse.id, weekStart, showWeek);
+  const copyWeek = useCopyWeek(horse.id, weekStart);
   if (!isUnlocked) return <Paywall hasTabBar />;
 
   return (

@@ -20,7 +20,7 @@ export function ProgramsScreen(): ReactElement {
   const { t } = useTranslation();
   const horse = useActiveHorse();
   const query = useLoggedProgramSessionsQuery(horse.id);
-  const startSession = useStartSession(horse);
+  const startSession = useStartSession(horse.id);
   const progress = getProgramProgress(query.data ?? []);
   const { nextSession } = progress;
   // The first week fills the screen. The others render after the first frame.

@@ -7,33 +7,28 @@ import { StepContent } from '@/components/runner/step-content';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import type { UnfinishedSession } from '@/db/records';
-import { useRunner } from '@/hooks/session/use-runner';
+import { useRunner, type RunnerOptions } from '@/hooks/session/use-runner';
 import { useSessionLeaveGuard } from '@/hooks/session/use-session-leave-guard';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useHorse } from '@/hooks/use-ownership';
 import { getExerciseTitle } from '@/lib/i18n/record-texts';
 import { acceptsGestures, getCurrentStep } from '@/lib/runner/runner-state';
 
-interface RunnerScreenProps {
-  session: UnfinishedSession;
-  isNew: boolean;
+interface RunnerScreenProps extends RunnerOptions {
   hasSaveFailed: boolean;
-  onProgress: (session: UnfinishedSession) => void;
   onLock: () => void;
 }
 
 export function RunnerScreen({
-  session,
-  isNew,
   hasSaveFailed,
-  onProgress,
   onLock,
+  ...options
 }: RunnerScreenProps): ReactElement {
+  const { session } = options;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const horse = useHorse(session.horseId);
-  const runner = useRunner(session, isNew, onProgress);
+  const runner = useRunner(options);
   const state = useStore(runner.store);
   const step = getCurrentStep(state);
   useSessionLeaveGuard(session.id, runner);

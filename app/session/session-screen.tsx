@@ -5,6 +5,7 @@ import { TouchLock } from '@/components/runner/touch-lock';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { RecordLoader } from '@/components/ui/record-loader';
 import type { UnfinishedSession } from '@/db/records';
+import { useCueOutput } from '@/hooks/session/use-cue-output';
 import { useSessionAutosave } from '@/hooks/session/use-session-autosave';
 import { useUnfinishedSessionQuery } from '@/hooks/use-database-queries';
 import type { RouteProps } from '@/lib/navigation/routes';
@@ -12,7 +13,7 @@ import type { RouteProps } from '@/lib/navigation/routes';
 import { RunnerScreen } from './runner-screen';
 import { SessionLogScreen } from './session-log-screen';
 
-/** The runner, then its log entry. The touch lock spans both, as the phone may be in a pocket. */
+/** The runner, then its log entry. The touch lock and the last cue carry over from one to the other. */
 function SessionFlow({
   session,
   isNew,
@@ -21,6 +22,7 @@ function SessionFlow({
   isNew: boolean;
 }): ReactElement {
   const autosave = useSessionAutosave();
+  const outputCue = useCueOutput();
   const [finishedSession, setFinishedSession] = useState(session.isAwaitingLog ? session : null);
   const [isLocked, setIsLocked] = useState(false);
 
@@ -38,6 +40,7 @@ function SessionFlow({
           session={session}
           isNew={isNew}
           hasSaveFailed={autosave.hasFailed}
+          onCue={outputCue}
           onProgress={handleProgress}
           onLock={() => setIsLocked(true)}
         />

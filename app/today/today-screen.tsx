@@ -28,7 +28,7 @@ export function TodayScreen(): ReactElement {
   const horse = useActiveHorse();
   const canTrain = useIsAllowed({ horseId: horse.id });
   const { query, agenda, isLogged } = useAgenda(horse, today);
-  const startSession = useStartSession(horse);
+  const startSession = useStartSession(horse.id);
   const outline = canTrain ? agenda?.outline : null;
 
   const startButton = outline && (

@@ -21,9 +21,9 @@ export function ExclusionSwitch({
   const isEditable = useIsAllowed({ horseId: horse.id });
   const runWrite = useWrite();
 
-  function toggleExclusion(): void {
+  function toggleExclusion(): Promise<boolean> {
     const excludedExerciseIds = toggleItem(horse.excludedExerciseIds, exerciseId);
-    void runWrite((database) => updateHorse(database, horse.id, { excludedExerciseIds }));
+    return runWrite((database) => updateHorse(database, horse.id, { excludedExerciseIds }));
   }
 
   return (

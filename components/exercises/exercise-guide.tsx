@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Banner } from '@/components/ui/banner';
 import { Deferred } from '@/components/ui/deferred';
 import { IconRow } from '@/components/ui/icon-row';
 import { Section, TextSection } from '@/components/ui/section';
@@ -12,7 +11,7 @@ import { PINNED_MAX_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import type { Exercise } from '@/content/types';
 import { createStylesHook } from '@/hooks/use-theme';
 
-/** The caution, numbered steps, setting note and stop signs of an exercise. */
+/** The numbered steps, setting note and stop signs of an exercise. */
 export const ExerciseGuide = memo(function ExerciseGuide({
   exercise,
 }: {
@@ -22,7 +21,6 @@ export const ExerciseGuide = memo(function ExerciseGuide({
   const styles = useStyles();
   return (
     <>
-      {exercise.kickingRange && <Banner tone="warning" message={t('exercise.kickingRange')} />}
       <Section title={t('exercise.steps')}>
         {exercise.stepKeys.map((stepKey, index) => (
           <View key={stepKey} style={styles.step}>

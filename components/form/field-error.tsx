@@ -10,7 +10,7 @@ export function FieldError({ messageKey }: { messageKey?: string }): ReactElemen
   const { t } = useTranslation();
   if (!messageKey) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="label" color="danger">
+    <AppText role="alert" variant="label" color="danger">
       {t(messageKey as ParseKeys, LIMITS)}
     </AppText>
   );

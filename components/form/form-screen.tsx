@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import type { ScreenProps } from '@/components/ui/screen';
@@ -31,11 +31,14 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { errors, disabled } = useFormState({ control: form.control });
   const scrollRef = useRef<ScrollView>(null);
 
-  // Fields that cannot take focus come first. An invalid text input is then focused into view.
+  function revealErrors(): void {
+    // Fields that cannot take focus come first. An invalid text input is then focused into view.
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(t('validation.summary'));
+  }
+
   function submitForm(): void {
-    void form.handleSubmit(onSubmit, () =>
-      scrollRef.current?.scrollTo({ y: 0, animated: false }),
-    )();
+    void form.handleSubmit(onSubmit, revealErrors)();
   }
 
   const footer = (

@@ -56,21 +56,26 @@ export function PickerField({
         <AppText style={layout.shrink}>{valueText}</AppText>
       </Touchable>
       {draft !== null && (
-        <AppDialog title={label} onDismiss={() => setDraft(null)}>
+        <AppDialog
+          title={label}
+          onDismiss={() => setDraft(null)}
+          footer={
+            <View style={layout.wrap}>
+              <Button
+                label={t('common.cancel')}
+                variant="secondary"
+                style={styles.action}
+                onPress={() => setDraft(null)}
+              />
+              <Button
+                label={t('common.ok')}
+                style={styles.action}
+                onPress={() => confirmValue(draft)}
+              />
+            </View>
+          }
+        >
           {renderPicker({ value: draft, onChange: setDraft })}
-          <View style={layout.wrap}>
-            <Button
-              label={t('common.cancel')}
-              variant="secondary"
-              style={styles.action}
-              onPress={() => setDraft(null)}
-            />
-            <Button
-              label={t('common.ok')}
-              style={styles.action}
-              onPress={() => confirmValue(draft)}
-            />
-          </View>
         </AppDialog>
       )}
     </>

@@ -46,6 +46,8 @@ export function TextField<Values extends FieldValues, Output>({
           onEdit?.();
         }}
         onBlur={onBlur}
+        // A multi-line input grows instead, so that iOS scrolls the form to keep it in view.
+        scrollEnabled={false}
         editable={!disabled}
         error={error !== undefined}
         selectTextOnFocus={inputProps.inputMode === 'numeric'}

@@ -1,13 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { layout } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/use-theme';
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { name: 'Today', labelKey: 'tabs.today', icon: 'horseshoe' },
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             // The label does not scale. With large text, iOS shows it enlarged on a long press.

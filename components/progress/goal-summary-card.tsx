@@ -23,7 +23,7 @@ export function GoalSummaryCard({
   const title = t(`goals.${goal}`);
   const metrics = [
     { label: t('progress.sessions'), value: formatNumber(sessionCount, language) },
-    { label: t('exercise.reps'), value: formatNumber(repCount, language) },
+    { label: t('progress.reps'), value: formatNumber(repCount, language) },
     {
       label: t('progress.averageMood'),
       value: averageMood === null ? '—' : formatNumber(averageMood, language, 1),

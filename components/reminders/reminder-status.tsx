@@ -38,7 +38,11 @@ export function ReminderStatus({ horseId }: { horseId: string }): ReactElement {
   if (hasFailed) {
     return (
       <Banner tone="warning" message={t('reminders.failed')}>
-        <Button label={t('common.retry')} variant="secondary" onPress={reminderSync.rebuild} />
+        <Button
+          label={t('common.retry')}
+          variant="secondary"
+          onPress={reminderSync.rebuildSchedule}
+        />
       </Banner>
     );
   }

@@ -18,8 +18,8 @@ export function ReminderSwitch({ schedule, offsetMin }: ReminderSwitchProps): Re
   const { reminderSync } = useRuntime();
   const runWrite = useWrite();
 
-  function setEnabled(enabled: boolean): void {
-    void runWrite(async (database) => {
+  function setEnabled(enabled: boolean): Promise<boolean> {
+    return runWrite(async (database) => {
       // The reminder is saved even if permission is denied, and works once it is granted.
       if (enabled) await reminderSync.requestPermission();
       await setReminderEnabled(database, schedule.horse.id, offsetMin, enabled);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useSetting } from '@/hooks/use-setting';
 
-export function HandsFreeSwitch({ showsGestureHint }: { showsGestureHint: boolean }): ReactElement {
+export function HandsFreeSwitch({ acceptsGestures }: { acceptsGestures: boolean }): ReactElement {
   const { t } = useTranslation();
   const [handsFree, setHandsFree] = useSetting('handsFree');
   const [ttsEnabled] = useSetting('ttsEnabled');
@@ -12,7 +12,8 @@ export function HandsFreeSwitch({ showsGestureHint }: { showsGestureHint: boolea
   return (
     <SwitchRow
       label={t('runner.handsFree')}
-      hint={showsGestureHint ? t('runner.gestureHint') : voiceHint}
+      hint={acceptsGestures ? t('runner.gestureHint') : voiceHint}
+      isRowPressable={!acceptsGestures}
       value={handsFree}
       onChange={setHandsFree}
     />

@@ -58,7 +58,7 @@ export function RunnerPanel({ state, dispatch }: RunnerPanelProps): ReactElement
 
   return (
     <>
-      <GestureArea isEnabled={acceptsGestures(state)} dispatch={dispatch} style={styles.gauges}>
+      <GestureArea isEnabled={acceptsGestures(state)} dispatch={dispatch} style={styles.counters}>
         {isTimed(step) ? (
           <StepTimer step={step} countdown={state.countdown} />
         ) : (
@@ -80,6 +80,6 @@ export function RunnerPanel({ state, dispatch }: RunnerPanelProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  gauges: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  counters: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   primary: { minHeight: 60 },
 });

@@ -41,6 +41,7 @@ export const StepContent = memo(function StepContent({
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <GestureArea isEnabled={acceptsGestures} dispatch={dispatch} style={styles.content}>
           {showsVetBanner && <Banner tone="warning" message={t('horse.vetBanner')} />}
+          {exercise?.kickingRange && <Banner tone="warning" message={t('exercise.kickingRange')} />}
           {isExcluded && (
             <Banner
               tone="warning"
@@ -51,7 +52,7 @@ export const StepContent = memo(function StepContent({
           {exercise && (
             <ExerciseDrawing exercise={exercise} height={height * DRAWING_HEIGHT_RATIO} />
           )}
-          <HandsFreeSwitch showsGestureHint={acceptsGestures} />
+          <HandsFreeSwitch acceptsGestures={acceptsGestures} />
           {exercise && <ExerciseGuide exercise={exercise} />}
         </GestureArea>
       </ScrollView>

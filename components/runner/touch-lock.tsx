@@ -68,7 +68,7 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactElement 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.pressed },
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.lockOverlay },
   sheet: { alignItems: 'center', paddingTop: SPACING.xxl, backgroundColor: colors.page },
   track: {
     width: TRACK_WIDTH,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/action-row';
+import { AppText } from '@/components/ui/app-text';
 import { ProgressMeter } from '@/components/ui/progress-meter';
 import { Section } from '@/components/ui/section';
 import { useFileExport } from '@/hooks/transfer/use-file-export';
@@ -45,6 +46,9 @@ export function DataSection(): ReactElement {
         disabled={isBusy}
         onPress={() => navigation.navigate('Restore')}
       />
+      <AppText variant="footnote" color="secondaryText">
+        {t('transfer.backupAdvice')}
+      </AppText>
     </Section>
   );
 }

@@ -20,7 +20,7 @@ export function ResumeCard({ horseId }: { horseId: string }): ReactElement | nul
 
   const position = { number: session.stepIndex + 1, total: session.steps.length };
   return (
-    <View style={styles.hero}>
+    <View style={styles.card}>
       <View style={layout.tightRow}>
         <View style={styles.liveIndicator} />
         <AppText variant="label" color="onAccent" style={layout.fill}>
@@ -41,10 +41,10 @@ export function ResumeCard({ horseId }: { horseId: string }): ReactElement | nul
 }
 
 const useStyles = createStylesHook((colors) => ({
-  hero: {
+  card: {
     gap: SPACING.sm,
     padding: SPACING.lg,
-    borderRadius: RADII.hero,
+    borderRadius: RADII.large,
     backgroundColor: colors.accentFill,
   },
   liveIndicator: {

@@ -10,11 +10,13 @@ import { AppText } from './app-text';
 interface AppDialogProps {
   title: string;
   onDismiss: () => void;
+  /** Pinned under the scrolling content. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
-/** A native modal, which confines screen-reader focus. `children` include a dismiss button. */
-export function AppDialog({ title, onDismiss, children }: AppDialogProps): ReactElement {
+/** A native modal, which confines screen-reader focus. `footer` must include a dismiss button. */
+export function AppDialog({ title, onDismiss, footer, children }: AppDialogProps): ReactElement {
   const styles = useStyles();
   return (
     <Modal transparent aria-label={title} onRequestClose={onDismiss}>
@@ -32,6 +34,7 @@ export function AppDialog({ title, onDismiss, children }: AppDialogProps): React
             </AppText>
             {children}
           </ScrollView>
+          <View style={styles.footer}>{footer}</View>
         </Surface>
       </View>
     </Modal>
@@ -50,10 +53,11 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: 364,
     maxHeight: '86%',
-    borderRadius: RADII.hero,
+    borderRadius: RADII.large,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.xs },
 }));

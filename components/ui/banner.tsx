@@ -29,7 +29,7 @@ export function Banner({ tone, message, title, children }: BannerProps): ReactEl
     <Card style={{ backgroundColor: colors[`${tone}Tint`], borderColor: colors[`${tone}Border`] }}>
       <View style={layout.tightRow}>
         <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-        <View aria-live="polite" style={layout.fill}>
+        <View style={layout.fill}>
           {title !== undefined && (
             <AppText variant="strong" color={textColor}>
               {title}

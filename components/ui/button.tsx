@@ -64,6 +64,7 @@ export function Button({
 const useStyles = createStylesHook((colors) => ({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

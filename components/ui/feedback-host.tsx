@@ -23,7 +23,17 @@ export function FeedbackHost(): ReactElement {
   return (
     <>
       {dialog && (
-        <AppDialog title={dialog.title} onDismiss={() => dialog.close(null)}>
+        <AppDialog
+          title={dialog.title}
+          onDismiss={() => dialog.close(null)}
+          footer={
+            <Button
+              label={dialog.dismissLabel}
+              variant="plain"
+              onPress={() => dialog.close(null)}
+            />
+          }
+        >
           <AppText>{dialog.message}</AppText>
           <View style={layout.stack}>
             {dialog.choices.map(({ value, label, isDestructive }) => (
@@ -34,11 +44,6 @@ export function FeedbackHost(): ReactElement {
                 onPress={() => dialog.close(value)}
               />
             ))}
-            <Button
-              label={dialog.dismissLabel}
-              variant="plain"
-              onPress={() => dialog.close(null)}
-            />
           </View>
         </AppDialog>
       )}

@@ -21,7 +21,11 @@ export function LoadingState(): ReactElement {
   return (
     <View style={[layout.fill, layout.center]}>
       {isSpinnerVisible && (
-        <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+        <ActivityIndicator
+          size="large"
+          color={colors.accent}
+          accessibilityLabel={t('common.loading')}
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { layout } from '@/constants/layout';
@@ -9,8 +9,11 @@ import { RowLabel, type RowLabelProps } from './row-label';
 
 interface SwitchRowProps extends RowLabelProps {
   value: boolean;
-  onChange: (value: boolean) => void;
+  /** The new value is shown until a returned promise settles, so the switch does not snap back. */
+  onChange: (value: boolean) => unknown;
   disabled?: boolean;
+  /** When false, touches outside the switch itself reach the parent. */
+  isRowPressable?: boolean;
 }
 
 /** The whole row is the touch target. Screen readers operate the switch itself. */
@@ -20,17 +23,39 @@ export function SwitchRow({
   value,
   onChange,
   disabled,
+  isRowPressable = true,
 }: SwitchRowProps): ReactElement {
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+
+  async function changeValue(newValue: boolean): Promise<void> {
+    setPendingValue(newValue);
+    await onChange(newValue);
+    setPendingValue(null);
+  }
+
+  const content = (
+    <>
+      <RowLabel label={label} hint={hint} />
+      {/* The native Switch does not support aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={pendingValue ?? value}
+        onValueChange={changeValue}
+        disabled={disabled}
+      />
+    </>
+  );
+  if (!isRowPressable) return <View style={[layout.row, styles.row]}>{content}</View>;
+
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={() => changeValue(!value)}
       style={({ pressed }) => [layout.row, styles.row, pressed && styles.pressed]}
     >
-      <RowLabel label={label} hint={hint} />
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      {content}
     </Pressable>
   );
 }

@@ -15,11 +15,7 @@ import { copyToNextWeek } from '@/lib/plan/plan-rules';
 import { savePlanDays } from '@/lib/plan/plan-writes';
 
 /** Returns a function that copies the week to the next one. It asks before replacing plans. */
-export function useCopyWeek(
-  horseId: string,
-  weekStart: LocalDate,
-  onCopied: (nextWeekStart: LocalDate) => void,
-): () => void {
+export function useCopyWeek(horseId: string, weekStart: LocalDate): () => void {
   const { t } = useTranslation();
   const { database, refreshData } = useRuntime();
   const { confirmAction, showToast } = useFeedback();
@@ -46,7 +42,6 @@ export function useCopyWeek(
     await savePlanDays(database, horseId, copyToNextWeek(days), listWeekDates(nextWeekStart));
     await refreshData();
     showToast(t('plan.copied', { number: getWeekNumber(nextWeekStart) }));
-    onCopied(nextWeekStart);
   }
 
   return () => runTask(copyWeek);

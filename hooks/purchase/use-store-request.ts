@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useFeedback } from '@/hooks/use-feedback';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -34,7 +35,9 @@ export function useStoreRequest(): StoreRequestState {
       setNoticeKey(undefined);
       setIsWaiting(true);
       const status = await syncEntitlement(request).finally(() => setIsWaiting(false));
-      setNoticeKey(NOTICE_KEYS[status]);
+      const newNoticeKey = NOTICE_KEYS[status];
+      setNoticeKey(newNoticeKey);
+      if (newNoticeKey) AccessibilityInfo.announceForAccessibility(t(newNoticeKey));
       if (status === 'owned') showToast(t('purchase.owned'));
     });
   }

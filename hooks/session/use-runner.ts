@@ -2,22 +2,32 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { UnfinishedSession } from '@/db/records';
 import { useAppStateEvent } from '@/hooks/use-app-state-event';
+import { useHorse } from '@/hooks/use-ownership';
 import { useSetting } from '@/hooks/use-setting';
-import { createRunnerController, type RunnerController } from '@/lib/runner/runner-controller';
+import {
+  createRunnerController,
+  type RunnerController,
+  type RunnerListener,
+} from '@/lib/runner/runner-controller';
+import { markExcludedSteps } from '@/lib/session/session-rules';
 
-import { useCueOutput } from './use-cue-output';
 import { useScreenAwake } from './use-screen-awake';
 
-/** Runs `session` while the component is mounted. A resumed session (not `isNew`) opens paused. */
-export function useRunner(
-  session: UnfinishedSession,
-  isNew: boolean,
-  saveProgress: (session: UnfinishedSession) => void,
-): RunnerController {
-  const [runner] = useState(() => createRunnerController(session));
+export interface RunnerOptions extends RunnerListener {
+  session: UnfinishedSession;
+  /** A resumed session opens paused, also in hands-free mode. */
+  isNew: boolean;
+}
+
+/** Runs the session while the component is mounted. */
+export function useRunner({ session, isNew, ...listener }: RunnerOptions): RunnerController {
+  const excludedExerciseIds = useHorse(session.horseId)?.excludedExerciseIds ?? [];
+  const [runner] = useState(() =>
+    createRunnerController(markExcludedSteps(session, excludedExerciseIds)),
+  );
   const [handsFree] = useSetting('handsFree');
-  const onCue = useEffectEvent(useCueOutput());
-  const onProgress = useEffectEvent(saveProgress);
+  const onCue = useEffectEvent(listener.onCue);
+  const onProgress = useEffectEvent(listener.onProgress);
   useScreenAwake();
 
   useEffect(() => {
@@ -29,13 +39,13 @@ export function useRunner(
       onCue: (cue) => onCue(cue),
       onProgress: (progress) => onProgress(progress),
     });
-    runner.activate();
+    runner.activateSession();
     if (isNew) runner.dispatch('beginSession');
-    return runner.suspend;
+    return runner.suspendSession;
   }, [runner, isNew]);
 
-  useAppStateEvent('background', runner.suspend);
-  useAppStateEvent('active', runner.activate);
+  useAppStateEvent('background', runner.suspendSession);
+  useAppStateEvent('active', runner.activateSession);
 
   return runner;
 }

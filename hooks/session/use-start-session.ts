@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Horse } from '@/db/records';
 import { useAccessGate } from '@/hooks/purchase/use-access-gate';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useUnfinishedSessionCache } from '@/hooks/use-database-queries';
@@ -12,7 +11,7 @@ import { findUnfinishedSession } from '@/lib/session/session-queries';
 import { startSession, toAccessRequest } from '@/lib/session/session-writes';
 
 /** Returns a function that opens the runner. It asks before replacing an unfinished session. */
-export function useStartSession(horse: Horse): (outline: SessionOutline) => void {
+export function useStartSession(horseId: string): (outline: SessionOutline) => void {
   const { t } = useTranslation();
   const { database } = useRuntime();
   const cache = useUnfinishedSessionCache();
@@ -22,7 +21,7 @@ export function useStartSession(horse: Horse): (outline: SessionOutline) => void
   const runTask = useTask();
 
   async function chooseSession(): Promise<'resume' | 'new' | null> {
-    if (!(await findUnfinishedSession(database, horse.id))) return 'new';
+    if (!(await findUnfinishedSession(database, horseId))) return 'new';
     return showDialog({
       title: t('resume.title'),
       message: t('resume.conflictMessage'),
@@ -37,10 +36,10 @@ export function useStartSession(horse: Horse): (outline: SessionOutline) => void
   async function openRunner(outline: SessionOutline): Promise<void> {
     const choice = await chooseSession();
     if (choice === null) return;
-    if (choice === 'new') cache.replaceSession(await startSession(database, horse, outline));
-    navigation.navigate('Session', { horseId: horse.id, isNew: choice === 'new' });
+    if (choice === 'new') cache.replaceSession(await startSession(database, horseId, outline));
+    navigation.navigate('Session', { horseId, isNew: choice === 'new' });
   }
 
   return (outline) =>
-    requireAccess(toAccessRequest(horse.id, outline), () => runTask(() => openRunner(outline)));
+    requireAccess(toAccessRequest(horseId, outline), () => runTask(() => openRunner(outline)));
 }

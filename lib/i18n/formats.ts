@@ -17,7 +17,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 /** The English texts are British, so their dates put the day first. */
-export function getLocaleTag(language: Language): string {
+function getLocaleTag(language: Language): string {
   return language === 'en' ? 'en-GB' : language;
 }
 

@@ -1,15 +1,15 @@
-import { and, between, eq, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import type { PlanDay } from '@/db/records';
 import { planDays, planItems } from '@/db/schema';
-import type { DateRange } from '@/lib/dates/local-date';
+import type { DateRange, LocalDate } from '@/lib/dates/local-date';
 import { listLoggedDates } from '@/lib/logs/log-queries';
 
 /** What is planned and what is logged within a date range. */
 export interface Calendar {
   planDays: PlanDay[];
-  loggedDates: string[];
+  loggedDates: LocalDate[];
 }
 
 function selectPlanDays(database: Database, where?: SQL): Promise<PlanDay[]> {
@@ -33,6 +33,14 @@ export function listPlanDays(
     database,
     and(eq(planDays.horseId, horseId), between(planDays.date, range.start, range.end)),
   );
+}
+
+export function listPlanDaysFrom(
+  database: Database,
+  horseId: string,
+  start: LocalDate,
+): Promise<PlanDay[]> {
+  return selectPlanDays(database, and(eq(planDays.horseId, horseId), gte(planDays.date, start)));
 }
 
 export async function readCalendar(

@@ -55,3 +55,24 @@ export function scheduleProgram({
     };
   });
 }
+
+export interface ScheduleImpact {
+  /** The remaining days of an earlier schedule, which a new one replaces. */
+  previousDates: LocalDate[];
+  /** How many other planned days the new schedule overwrites. */
+  conflictCount: number;
+}
+
+export function getScheduleImpact(
+  newDays: readonly PlanDayContent[],
+  existingDays: readonly PlanDayContent[],
+  today: LocalDate,
+): ScheduleImpact {
+  const previousDates = existingDays
+    .filter((day) => day.programSessionId !== null && day.date >= today)
+    .map((day) => day.date);
+  const conflicts = existingDays.filter(
+    ({ date }) => !previousDates.includes(date) && newDays.some((day) => day.date === date),
+  );
+  return { previousDates, conflictCount: conflicts.length };
+}

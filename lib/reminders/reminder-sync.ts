@@ -24,7 +24,7 @@ export interface ReminderStatus {
 export interface ReminderSync {
   statusStore: StoreApi<ReminderStatus>;
   /** Replaces all pending notifications. Never rejects: `statusStore` reports a failure. */
-  rebuild: () => Promise<void>;
+  rebuildSchedule: () => Promise<void>;
   /** Shows the system's prompt unless permission is already granted, and then rebuilds. */
   requestPermission: () => Promise<void>;
 }
@@ -77,15 +77,15 @@ export function createReminderSync(
     await saveScheduledIds(database, idsByReminderId);
   }
 
-  function rebuild(): Promise<void> {
+  function rebuildSchedule(): Promise<void> {
     return mutex.runExclusive(replaceNotifications).catch(reportFailure);
   }
 
   async function requestPermission(): Promise<void> {
     if (statusStore.getState().permission === 'granted') return;
     await scheduler.requestPermission().catch(reportFailure);
-    await rebuild();
+    await rebuildSchedule();
   }
 
-  return { statusStore, rebuild, requestPermission };
+  return { statusStore, rebuildSchedule, requestPermission };
 }

@@ -8,9 +8,11 @@ import { getNextDeadline } from './countdown';
 import { advanceTime, applyAction, type RunnerAction } from './runner-machine';
 import type { RunnerState, Transition } from './runner-state';
 
-interface RunnerListener {
+const DOUBLE_TAP_MS = 300;
+
+export interface RunnerListener {
   onCue: (cue: Cue) => void;
-  /** Called with the whole session after each rep and step, and on `suspend`. */
+  /** Called with the whole session after each rep and step, and on `suspendSession`. */
   onProgress: (session: UnfinishedSession) => void;
 }
 
@@ -19,9 +21,9 @@ export interface RunnerController {
   dispatch: (action: RunnerAction) => void;
   setListener: (listener: RunnerListener) => void;
   /** Starts counting the session's duration. The hold timer stays paused. */
-  activate: () => void;
+  activateSession: () => void;
   /** Pauses the hold timer and starts an absence. */
-  suspend: () => void;
+  suspendSession: () => void;
 }
 
 /** Connects the pure state machine to the clocks. It sets one timeout per deadline. */
@@ -37,17 +39,21 @@ export function createRunnerController(initialSession: UnfinishedSession): Runne
   let listener: RunnerListener | undefined;
   /** The monotonic time at which the session's duration was zero, or `null` while suspended. */
   let durationOrigin: number | null = null;
+  let lastDispatch: { action: RunnerAction; time: number } | undefined;
   let deadlineTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function reportProgress(): void {
     if (durationOrigin === null || session.isAwaitingLog) return;
     const { steps, stepIndex, isFinished } = store.getState();
+    const elapsedMs = Math.round(performance.now() - durationOrigin);
+    const hasNewRep = steps.some((step, index) => step.repsDone > session.steps[index].repsDone);
     session = {
       ...session,
       steps,
       stepIndex,
       isAwaitingLog: isFinished,
-      elapsedMs: Math.round(performance.now() - durationOrigin),
+      elapsedMs,
+      startedAt: hasNewRep ? Date.now() - elapsedMs : session.startedAt,
       lastActiveAt: Date.now(),
     };
     listener?.onProgress(session);
@@ -76,6 +82,11 @@ export function createRunnerController(initialSession: UnfinishedSession): Runne
   }
 
   function dispatch(action: RunnerAction): void {
+    const now = performance.now();
+    const isDoubleTap = action === lastDispatch?.action && now - lastDispatch.time < DOUBLE_TAP_MS;
+    if (isDoubleTap && (action === 'nextStep' || action === 'skipStep')) return;
+    lastDispatch = { action, time: now };
+
     handleDueDeadlines();
     commitTransition(applyAction(store.getState(), action, performance.now()));
   }
@@ -84,15 +95,15 @@ export function createRunnerController(initialSession: UnfinishedSession): Runne
     listener = newListener;
   }
 
-  function activate(): void {
+  function activateSession(): void {
     durationOrigin ??= performance.now() - getElapsedMsAfterAbsence(session, Date.now());
   }
 
-  function suspend(): void {
+  function suspendSession(): void {
     dispatch('pauseTimer');
     reportProgress();
     durationOrigin = null;
   }
 
-  return { store, dispatch, setListener, activate, suspend };
+  return { store, dispatch, setListener, activateSession, suspendSession };
 }

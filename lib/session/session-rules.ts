@@ -5,16 +5,20 @@ import { toLogTimestamp, type InitialLog } from '@/lib/logs/log-form';
 
 const MAX_COUNTED_ABSENCE_MS = 15 * 60_000;
 
-export function createSteps(
-  items: readonly PlanItem[],
+export function createSteps(items: readonly PlanItem[]): SessionStep[] {
+  return items.map((item) => ({ ...item, repsDone: 0, skipped: true, excluded: false }));
+}
+
+/** Applied each time the runner opens, since the marks can change while a session is kept. */
+export function markExcludedSteps(
+  session: UnfinishedSession,
   excludedExerciseIds: readonly string[],
-): SessionStep[] {
-  return items.map((item) => ({
-    ...item,
-    repsDone: 0,
-    skipped: true,
-    excluded: excludedExerciseIds.includes(item.exerciseId),
+): UnfinishedSession {
+  const steps = session.steps.map((step) => ({
+    ...step,
+    excluded: excludedExerciseIds.includes(step.exerciseId),
   }));
+  return { ...session, steps };
 }
 
 /** The session's duration on returning to it. An absence of over 15 minutes is not counted. */
@@ -31,7 +35,7 @@ export function toInitialLog(session: UnfinishedSession): InitialLog {
   return {
     id: session.id,
     horseId: session.horseId,
-    ...toLogTimestamp(session.lastActiveAt - session.elapsedMs),
+    ...toLogTimestamp(session.startedAt),
     durationSec: Math.min(Math.round(session.elapsedMs / 1000), LIMITS.maxDurationMinutes * 60),
     source: session.source,
     programSessionId: session.programSessionId,

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { nanoid } from 'nanoid/non-secure';
 
 import type { Database } from '@/db/database';
-import type { Horse, UnfinishedSession } from '@/db/records';
+import type { UnfinishedSession } from '@/db/records';
 import { unfinishedSessions } from '@/db/schema';
 import { runAuthorizedWrite } from '@/lib/access/access-queries';
 import type { AccessRequest } from '@/lib/access/access-rules';
@@ -22,23 +22,24 @@ export function toAccessRequest(horseId: string, outline: SessionOutline): Acces
 /** Replaces the horse's unfinished session, if it has one. */
 export function startSession(
   database: Database,
-  horse: Horse,
+  horseId: string,
   outline: SessionOutline,
 ): Promise<UnfinishedSession> {
   const session: UnfinishedSession = {
     id: nanoid(),
-    horseId: horse.id,
+    horseId,
     source: outline.source,
     programSessionId: outline.programSessionId,
-    steps: createSteps(outline.items, horse.excludedExerciseIds),
+    steps: createSteps(outline.items),
     stepIndex: 0,
+    startedAt: Date.now(),
     elapsedMs: 0,
     lastActiveAt: Date.now(),
     isAwaitingLog: false,
     logDraft: null,
   };
-  return runAuthorizedWrite(database, toAccessRequest(horse.id, outline), async (transaction) => {
-    await transaction.delete(unfinishedSessions).where(eq(unfinishedSessions.horseId, horse.id));
+  return runAuthorizedWrite(database, toAccessRequest(horseId, outline), async (transaction) => {
+    await transaction.delete(unfinishedSessions).where(eq(unfinishedSessions.horseId, horseId));
     await transaction.insert(unfinishedSessions).values(session);
     return session;
   });

@@ -1,6 +1,6 @@
 import type { AudioMode, AudioPlayer, AudioPlayerOptions } from 'expo-audio';
 
-export type ClipPlayer = Pick<AudioPlayer, 'replace' | 'play' | 'pause' | 'release'>;
+export type ClipPlayer = Pick<AudioPlayer, 'replace' | 'play' | 'pause' | 'remove' | 'release'>;
 
 /** The part of expo-audio that the app uses. */
 export interface AudioService {

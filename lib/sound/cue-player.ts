@@ -7,7 +7,7 @@ import type { SoundClip } from './clips';
 import type { Cue } from './cue';
 
 /** Added to a clip's duration to cover the time that a player takes to load it. */
-export const CLIP_GAP_MS = 100;
+const CLIP_GAP_MS = 100;
 
 type Channel = 'tone' | 'voice';
 
@@ -86,7 +86,11 @@ export function createCuePlayer(audio: AudioService): CuePlayer {
     },
     release() {
       stopPlayback();
-      for (const player of Object.values(players)) tryAudioCall(() => player.release());
+      for (const player of Object.values(players)) {
+        // remove() unregisters the player, and release() frees it.
+        tryAudioCall(() => player.remove());
+        tryAudioCall(() => player.release());
+      }
     },
   };
 }

@@ -82,7 +82,7 @@ const reminderSchema = z.object({
 /** The properties that every version of the format has. */
 export const backupHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.number().int().min(1),
+  version: z.coerce.number().int().min(1),
 });
 
 export const backupSchema = backupHeaderSchema.extend({

@@ -27,6 +27,14 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** papaparse's default pattern misses a formula in a cell with several lines. */
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
+/** Text that a spreadsheet would convert to a number, date or boolean, such as "007" or "1/2". */
+const VALUE_LIKE_TEXT = /^([\d.,(][\d\s.,:/%()e+-]*|true|false)$/i;
+
+/** Prefixes an apostrophe, as papaparse does for a formula. */
+function markAsText(text: string): string {
+  return VALUE_LIKE_TEXT.test(text) ? `'${text}` : text;
+}
+
 interface CsvOptions {
   t: TFunction;
   /** Of the device's region. Spreadsheets split on ";" where it is a comma. */
@@ -39,7 +47,7 @@ export async function createCsvExport(
   { t, decimalSeparator, onProgress }: CsvOptions,
 ): Promise<OutgoingFile> {
   const horses = await listHorses(database);
-  const namesById = new Map(horses.map((horse) => [horse.id, horse.name]));
+  const namesById = new Map(horses.map((horse) => [horse.id, markAsText(horse.name)]));
   const logs = await readAllLogs(database, horses, onProgress);
 
   const headings = COLUMNS.map((column) => t(`csv.${column}`));
@@ -51,7 +59,7 @@ export async function createCsvExport(
     t(`sources.${log.source}`),
     log.mood,
     formatLogItems(log.items, t),
-    log.notes,
+    log.notes && markAsText(log.notes),
   ]);
   const csv = unparse([headings, ...rows], {
     delimiter: decimalSeparator === ',' ? ';' : ',',

@@ -58,7 +58,9 @@ export async function previewRestore(
   if (!addsExtraHorse || isAllowed(ownership, { feature: 'moreHorses' })) {
     return { additions, freeHorse: null, displacedHorse: null };
   }
-  const [freeHorse] = allHorses.sort((first, second) => first.createdAt - second.createdAt);
+  const [freeHorse] = allHorses.sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
   const currentFreeHorse = ownership.horses.at(0) ?? null;
   return {
     additions,

@@ -7,11 +7,11 @@ import sirv from 'sirv';
 
 import { BROWSER_CONTEXT_OPTIONS, getLaunchOptions } from './chromium';
 
-/** Serves dev/dist on the loopback interface and opens it in a new, empty Chromium profile. */
-export async function withExportedApp<Result>(
-  contextOptions: BrowserContextOptions,
-  task: (page: Page) => Promise<Result>,
-): Promise<Result> {
+/**
+ * Serves dev/dist on the loopback interface and opens it in a new, empty Chromium profile.
+ * Closing the page's context also stops the server.
+ */
+export async function openExportedApp(contextOptions: BrowserContextOptions): Promise<Page> {
   const server = createServer(sirv('dev/dist', { maxAge: 3600, immutable: true }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   // A profile on disk, unlike an incognito one, makes SQLite write to a real file.
@@ -20,12 +20,9 @@ export async function withExportedApp<Result>(
     ...BROWSER_CONTEXT_OPTIONS,
     ...contextOptions,
   });
-  try {
-    const [page] = context.pages();
-    await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
-    return await task(page);
-  } finally {
-    await context.close();
-    server.close();
-  }
+  context.on('close', () => server.close());
+
+  const [page] = context.pages();
+  await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  return page;
 }

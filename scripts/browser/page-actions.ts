@@ -15,6 +15,12 @@ export async function press(page: Page, name: string | RegExp, role?: ControlRol
   await getControl(page, name, role).click();
 }
 
+/** Waits afterwards, because the runner ignores an immediate repeat as a double tap. */
+export async function pressSlowly(page: Page, name: string): Promise<void> {
+  await press(page, name);
+  await page.waitForTimeout(350);
+}
+
 export async function pressInDevPanel(page: Page, name: string, role?: ControlRole): Promise<void> {
   await press(page, 'Developer panel');
   await press(page, name, role);

@@ -5,8 +5,8 @@ import type { Language } from '@/lib/i18n/languages';
 
 import { decodeFile, getDurationMs, writeMp3 } from './ffmpeg';
 import type { VoiceClipEntry } from './manifest';
-import { limitDuration, normaliseLoudness, trimSpeech } from './speech-filters';
-import { synthesiseSpeech } from './synthesise-speech';
+import { limitDuration, normalizeLoudness, trimSpeech } from './speech-filters';
+import { synthesizeSpeech } from './synthesize-speech';
 import { readUtterances, type Utterance } from './utterances';
 
 /** A number must end within the shortest hold, which is 1 s. */
@@ -28,12 +28,12 @@ function buildVoiceClip(
   outputDirectory: string,
 ): VoiceClipEntry {
   const wavPath = path.join(outputDirectory, 'speech.wav');
-  synthesiseSpeech(utterance.respelling ?? utterance.text, language, wavPath);
+  synthesizeSpeech(utterance.respelling ?? utterance.text, language, wavPath);
   let samples = trimSpeech(decodeFile(wavPath));
   rmSync(wavPath);
 
   if (isNumberId(utterance.id)) samples = limitDuration(samples, MAX_NUMBER_DURATION_MS);
-  samples = normaliseLoudness(samples);
+  samples = normalizeLoudness(samples);
 
   const file = `${language}/${getBaseName(utterance.id)}.mp3`;
   writeMp3(samples, path.join(outputDirectory, file));

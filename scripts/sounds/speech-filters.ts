@@ -31,6 +31,6 @@ function applyTargetGain(samples: Buffer): Buffer {
 }
 
 /** Takes two passes: the second restores the loudness that the limiter removes in the first. */
-export function normaliseLoudness(samples: Buffer): Buffer {
+export function normalizeLoudness(samples: Buffer): Buffer {
   return applyTargetGain(applyTargetGain(samples));
 }

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { source as axeSource } from 'axe-core';
 
 import { test } from './fixtures';
-import { tourScreens } from './screen-tour';
+import { visitAllScreens } from './visit-all-screens';
 
 async function listViolations(page) {
   const { violations } = await page.evaluate(() => window.axe.run());
@@ -14,7 +14,7 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(axeSource);
 
-    await tourScreens(page, 'en', async (screenName) => {
+    await visitAllScreens(page, 'en', async (screenName) => {
       expect.soft(await listViolations(page), screenName).toEqual([]);
     });
   });

@@ -94,6 +94,7 @@ test('finds the same logbook after a backup, a wipe and a restore', async ({ pag
     const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);
     return readFile(await download.path());
   }
+  await press(page, 'I understand');
   await pressInDevPanel(page, 'Load demo data');
   await press(page, 'Settings');
   const csvBefore = (await downloadFile(/^Export the logbook/)).toString();

@@ -5,7 +5,7 @@ import { buildBackup, buildHorse, buildPlanDay, buildPlanItem } from '@/test/sup
 
 import { test } from './fixtures';
 import { applyFontScale, findClippedTexts, findSmallTargets } from './layout-checks';
-import { readTexts, tourScreens } from './screen-tour';
+import { readTexts, visitAllScreens } from './visit-all-screens';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -38,7 +38,7 @@ for (const language of ['de', 'fi']) {
     test.use({ locale: language, viewport: NARROW_VIEWPORT });
 
     test('no screen clips a text, splits a word or has a target under 48', async ({ page }) => {
-      await tourScreens(page, language, async (screenName) => {
+      await visitAllScreens(page, language, async (screenName) => {
         expect
           .soft(await page.evaluate(findClippedTexts, { reportsSplitWords: true }), screenName)
           .toEqual([]);
@@ -47,7 +47,7 @@ for (const language of ['de', 'fi']) {
     });
 
     test('no screen clips a text at 200%', async ({ page }) => {
-      await tourScreens(page, language, async (screenName) => {
+      await visitAllScreens(page, language, async (screenName) => {
         await page.evaluate(applyFontScale, 2);
         expect
           .soft(await page.evaluate(findClippedTexts, { reportsSplitWords: false }), screenName)

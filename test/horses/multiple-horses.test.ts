@@ -50,7 +50,6 @@ it('logs a running session for the horse that began it', async () => {
 
   device.reminders.emitTap('saga');
   await flushUpdates();
-  await press('Stay');
   await completeAllExercises();
   await saveLogEntry();
 

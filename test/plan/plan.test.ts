@@ -145,7 +145,7 @@ describe('Copy to next week', () => {
   it('keeps the weekday and the clock time across the start of summer time', async () => {
     await openPlan({ now: '2027-03-23T12:00', planDays: [buildPlanDay('2027-03-27')] });
 
-    await press('Copy to next week');
+    await pressInOrder('Copy to next week', 'Next week');
 
     expect(screen.getByLabelText('Sat 3 Apr, Session, 18:00 · 1 exercise')).toBeVisible();
   });

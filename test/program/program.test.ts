@@ -106,6 +106,16 @@ describe('Put in my plan', () => {
     expect(device.sqlite.readRows('plan_days')).toMatchObject([{ type: 'riding' }]);
   });
 
+  it('replaces an earlier schedule instead of adding to it', async () => {
+    const device = await openScheduler();
+    await press('Add the 12 sessions');
+
+    await openTab('Programs');
+    await pressInOrder('Put in my plan', 'Next week', 'Add the 12 sessions', 'Replace');
+
+    expect(device.sqlite.readRows('plan_days')).toHaveLength(12);
+  });
+
   it('counts a planned program session that is run from Today', async () => {
     await openScheduler();
     await press('Add the 12 sessions');

@@ -16,10 +16,13 @@ const [FREE_OUTLINE, , , LOCKED_OUTLINE] = WINTER_PROGRAM.sessions.map(outlinePr
 it.each([
   ['create another horse', (database) => createHorse(database, buildHorse())],
   ['edit an extra horse', (database) => updateHorse(database, EXTRA_HORSE.id, { name: 'Renamed' })],
-  ['train an extra horse', (database) => startSession(database, EXTRA_HORSE, FREE_OUTLINE)],
+  ['train an extra horse', (database) => startSession(database, EXTRA_HORSE.id, FREE_OUTLINE)],
   ["edit an extra horse's log", (database) => saveLog(database, EXTRA_HORSE_LOG)],
   ["delete an extra horse's log", (database) => deleteLog(database, EXTRA_HORSE_LOG)],
-  ['start a session of week 2', (database) => startSession(database, FREE_HORSE, LOCKED_OUTLINE)],
+  [
+    'start a session of week 2',
+    (database) => startSession(database, FREE_HORSE.id, LOCKED_OUTLINE),
+  ],
   ['plan a day', (database) => savePlanDays(database, FREE_HORSE.id, [buildPlanDay('2027-01-13')])],
   ['enable a reminder', (database) => setReminderEnabled(database, FREE_HORSE.id, 30, true)],
 ])('refuses to %s without the full version', async (_description, write) => {

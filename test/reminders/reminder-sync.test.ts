@@ -80,7 +80,7 @@ it('leaves exactly the expected notifications after any sequence of edits', asyn
       const rebuilds = [];
       for (const edit of edits) {
         await applyEdit(database, edit);
-        rebuilds.push(reminderSync.rebuild());
+        rebuilds.push(reminderSync.rebuildSchedule());
       }
       await Promise.all(rebuilds);
 

@@ -117,6 +117,14 @@ describe('a manual exercise', () => {
   });
 });
 
+it('says "done" in full after a manual last exercise', async () => {
+  const device = await startHandsFreeSession([REIN_BACK]);
+
+  await fireOnDrawing('longPress');
+
+  expect(device.audio.playbacks.at(-1)).toMatchObject({ source: 'en/done.mp3', pausedAt: null });
+});
+
 describe('the touch lock', () => {
   beforeEach(async () => {
     await startHandsFreeSession([HEAD_LOWERING]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { killAndRelaunch, pressSystemBack, setAppState, startApp } from '@/test/support/device';
-import { advanceSeconds, press, pressInOrder } from '@/test/support/user-actions';
+import { advanceSeconds, press, pressInOrder, setSwitch } from '@/test/support/user-actions';
 
 let device;
 
@@ -54,7 +54,7 @@ it('resumes paused at the third exercise after a kill, with the earlier results'
 });
 
 it('asks on the back gesture and keeps the position when the user stays', async () => {
-  await pressInOrder('Next', 'Next', 'Start');
+  await pressInOrder('Next', 'Skip', 'Start');
   await advanceSeconds(20);
 
   await pressSystemBack();
@@ -111,4 +111,31 @@ it('ignores a change of the wall clock during a hold', async () => {
   await advanceSeconds(4);
 
   expect(screen.getByRole('timer')).toHaveAccessibleName('Hold. Seconds left: 6');
+});
+
+it('marks an exercise that was excluded while the session was kept', async () => {
+  await pressInOrder('Leave session', 'Keep for later', /^Head lowering/);
+  await setSwitch('Not for this horse', true);
+
+  await pressInOrder('Back', 'Resume session');
+
+  expect(screen.getByText('It is logged as skipped.')).toBeVisible();
+});
+
+describe('a session resumed on the next day', () => {
+  beforeEach(async () => {
+    await pressInOrder('All reps done', 'Next');
+    await killAndRelaunch(device, { downtimeMs: 20 * 3_600_000 });
+    await press('Resume session');
+  });
+
+  it('is dated the day of its reps', async () => {
+    await pressInOrder('Leave session', 'Log what is done');
+    expect(screen.getByLabelText('Date: Tue, 12 Jan 2027')).toBeVisible();
+  });
+
+  it('is dated the new day once more reps are counted', async () => {
+    await pressInOrder('All reps done', 'Leave session', 'Log what is done');
+    expect(screen.getByLabelText('Date: Wed, 13 Jan 2027')).toBeVisible();
+  });
 });

@@ -31,7 +31,7 @@ const timedItemArbitrary = createItemArbitrary(1);
 
 function createState(items) {
   return {
-    steps: createSteps(items, []),
+    steps: createSteps(items),
     stepIndex: 0,
     countdown: null,
     handsFree: false,

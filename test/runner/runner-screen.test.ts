@@ -122,3 +122,13 @@ it('lets the screen dim again after the session', async () => {
 
   expect(deactivateKeepAwake).toHaveBeenCalledWith('session-runner');
 });
+
+it('moves on one exercise when Next is tapped twice within 150 ms', async () => {
+  await startApp();
+  await pressInOrder('Start session', 'Next');
+
+  await advanceSeconds(0.15);
+  await press('Next');
+
+  expect(screen.getByText('Exercise 2 of 5')).toBeVisible();
+});

@@ -29,6 +29,7 @@ export function createFakeAudioService() {
         pause() {
           if (playback) playback.pausedAt ??= Date.now();
         },
+        remove() {},
         release() {
           audio.livePlayerCount -= 1;
         },

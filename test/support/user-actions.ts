@@ -35,8 +35,9 @@ export async function doubleTap(name) {
   await flushUpdates();
 }
 
-export function openTab(name) {
-  return press(name, 'tab');
+export async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await flushUpdates();
 }
 
 export function selectOption(name) {

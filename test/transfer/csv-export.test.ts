@@ -53,7 +53,7 @@ it('keeps a note with quotes, separators, line breaks and emoji whole', async ()
   expect(await exportNote(notes)).toBe(notes);
 });
 
-it.each(['=1+1\nsecond line', '+46 70 123', '-5 degrees', '@stable'])(
+it.each(['=1+1\nsecond line', '+46 70 123', '-5 degrees', '@stable', '007', '1/2'])(
   'marks the note %p as text',
   async (notes) => {
     expect(await exportNote(notes)).toBe(`'${notes}`);

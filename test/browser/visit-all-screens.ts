@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { chooseFile, getControl, press, pressInDevPanel } from '@/scripts/browser/page-actions';
+import {
+  chooseFile,
+  getControl,
+  press,
+  pressInDevPanel,
+  pressSlowly,
+} from '@/scripts/browser/page-actions';
 
 export function readTexts(language) {
   const readLocaleFile = (name) =>
@@ -9,7 +15,7 @@ export function readTexts(language) {
 }
 
 /** Opens every screen and its main states, and calls `inspect(screenName)` on each. */
-export async function tourScreens(page, language, inspect) {
+export async function visitAllScreens(page, language, inspect) {
   const texts = readTexts(language);
   const goBack = () => press(page, texts.common.back);
 
@@ -44,7 +50,7 @@ export async function tourScreens(page, language, inspect) {
   await openAndInspect('leave-dialog', texts.runner.leave);
   await openAndInspect('today-resume', texts.runner.keep);
   await press(page, texts.resume.action);
-  for (let index = 0; index < 2; index += 1) await press(page, texts.runner.next);
+  for (let index = 0; index < 2; index += 1) await pressSlowly(page, texts.runner.next);
   await openAndInspect('runner-sided', texts.runner.start);
   await press(page, texts.runner.skip);
   await openAndInspect('runner-manual', texts.runner.next);

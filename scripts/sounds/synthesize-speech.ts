@@ -21,7 +21,7 @@ const VOICES: Record<Language, Voice> = {
 const ESPEAK_WORDS_PER_MINUTE = 155;
 
 /** Writes `text`, spoken in `language`, to the WAV file at `outputPath`. */
-export function synthesiseSpeech(text: string, language: Language, outputPath: string): void {
+export function synthesizeSpeech(text: string, language: Language, outputPath: string): void {
   const { engine, name } = VOICES[language];
   if (engine === 'espeak-ng') {
     runCommand('espeak-ng', [

@@ -100,6 +100,7 @@ CREATE TABLE `unfinished_sessions` (
 	`program_session_id` text,
 	`steps` text NOT NULL,
 	`step_index` integer NOT NULL,
+	`started_at` integer NOT NULL,
 	`elapsed_ms` integer NOT NULL,
 	`last_active_at` integer NOT NULL,
 	`is_awaiting_log` integer NOT NULL,
