@@ -29,7 +29,7 @@ export function ExerciseEditorCard({
   const title = getExerciseTitle(exerciseId, t);
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={layout.tightRow}>
         {exercise && <ExerciseThumbnail exercise={exercise} />}
         <AppText variant="strong" style={layout.fill}>
           {title}

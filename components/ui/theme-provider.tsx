@@ -1,21 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/use-theme';
 
-function createPaperTheme(colors: ThemeColors): MD3Theme {
-  const baseTheme = colors === DARK_COLORS ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
   return {
     ...baseTheme,
+    dark: colors === DARK_COLORS,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
@@ -42,7 +36,9 @@ function createPaperTheme(colors: ThemeColors): MD3Theme {
 /** Provides the colour roles and the Paper theme for the system's colour scheme. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-  const paperTheme = useMemo(() => createPaperTheme(colors), [colors]);
+  // Paper's default theme. Importing it by name would put all of Paper into the bundle.
+  const baseTheme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(baseTheme, colors), [baseTheme, colors]);
   return (
     <ColorsContext value={colors}>
       <PaperProvider theme={paperTheme}>

@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -14,7 +14,8 @@ export function useCueOutput(): (cue: Cue) => void {
   const [ttsEnabled] = useSetting('ttsEnabled');
   const playerRef = useRef<CuePlayer | null>(null);
 
-  useEffect(() => {
+  // A layout effect, so that the player exists before a child's effect emits the first cue.
+  useLayoutEffect(() => {
     const player = createCuePlayer(audio);
     playerRef.current = player;
     return () => {

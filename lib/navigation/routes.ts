@@ -34,4 +34,16 @@ export type StackRoutes = {
   Restore: undefined;
 };
 
+/** Screens that hold a running session or unsaved input. */
+export const EDITING_ROUTES: readonly (keyof StackRoutes)[] = [
+  'Session',
+  'NewHorse',
+  'HorseProfile',
+  'NewLog',
+  'LogEntry',
+  'PlanDay',
+  'ScheduleProgram',
+  'Restore',
+];
+
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

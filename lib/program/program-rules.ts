@@ -1,7 +1,12 @@
 import { getExercise } from '@/content/exercises';
 import type { ProgramSession } from '@/content/types';
 import { WINTER_PROGRAM } from '@/content/winter-program';
-import { addLocalDays, addLocalWeeks, type DateRange } from '@/lib/dates/local-date';
+import {
+  addLocalDays,
+  addLocalWeeks,
+  type DateRange,
+  type LocalDate,
+} from '@/lib/dates/local-date';
 import type { PlanDayContent } from '@/lib/plan/plan-rules';
 import { toDefaultItem, type SessionOutline } from '@/lib/session/session-outline';
 

@@ -57,6 +57,8 @@ export function createCuePlayer(audio: AudioService): CuePlayer {
     if (!next) return;
     tryAudioCall(() => {
       activePlayer = players[next.channel] ??= audio.createPlayer({ keepAudioSessionActive: true });
+      // replace() starts playback by itself unless the player is paused.
+      activePlayer.pause();
       activePlayer.replace(next.clip.source);
       activePlayer.play();
     });

@@ -14,7 +14,11 @@ async function openLargestStep(page, texts) {
   const today = await page.evaluate(() => new Date().toLocaleDateString('sv'));
   const backup = buildBackup({
     horses: [buildHorse({ healthFlag: true })],
-    planDays: [buildPlanDay(today, { items: [buildPlanItem('chin-to-girth', 50, 120)] })],
+    planDays: [
+      buildPlanDay(today, {
+        items: [buildPlanItem('chin-to-girth', 50, 120), buildPlanItem('rein-back', 4, 0)],
+      }),
+    ],
   });
   await press(page, texts.disclaimer.accept);
   await pressInDevPanel(page, 'owned', 'radio');

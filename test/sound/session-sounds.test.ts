@@ -82,9 +82,11 @@ describe('50 holds of one second', () => {
   it('never play two clips at once', () => {
     const clips = [...Object.values(TONES), ...Object.values(getVoiceClips('en'))];
     const { playbacks } = device.audio;
-    const endTimes = playbacks.map(
-      ({ source, startedAt, pausedAt }) =>
-        pausedAt ?? startedAt + clips.find((clip) => clip.source === source).durationMs,
+    const endTimes = playbacks.map(({ source, startedAt, pausedAt }) =>
+      Math.min(
+        pausedAt ?? Infinity,
+        startedAt + clips.find((clip) => clip.source === source).durationMs,
+      ),
     );
     expect(
       playbacks.slice(1).filter(({ startedAt }, index) => startedAt < endTimes[index]),

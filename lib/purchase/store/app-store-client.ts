@@ -1,10 +1,9 @@
-import { withTimeout } from '@/lib/async/with-timeout';
 import {
   FULL_VERSION_PRODUCT_ID,
   type StoreProduct,
   type StoreResult,
 } from '@/lib/purchase/purchase-service';
-import { STORE_TIMEOUT_MS, type StoreClient } from '@/lib/purchase/store/store-client';
+import { awaitResponse, type StoreClient } from '@/lib/purchase/store/store-client';
 import type {
   AppStoreBillingModule,
   AppStoreTransaction,
@@ -26,10 +25,7 @@ function isRevoked(transaction: AppStoreTransaction): boolean {
 export function createAppStoreClient(nativeModule: AppStoreBillingModule): StoreClient {
   async function finishTransaction(transactionId: string): Promise<void> {
     const request = nativeModule.finishTransaction(transactionId).then(() => true);
-    const isFinished = await withTimeout(request, STORE_TIMEOUT_MS, false);
-    if (!isFinished) {
-      throw new Error(`finishTransaction timed out after ${STORE_TIMEOUT_MS} ms`);
-    }
+    await awaitResponse('finishTransaction', request);
   }
 
   function createUnfinishedResult(transactionId: string): StoreResult {

@@ -1,5 +1,4 @@
-import { withTimeout } from '@/lib/async/with-timeout';
-import { STORE_TIMEOUT_MS } from '@/lib/purchase/store/store-client';
+import { awaitResponse } from '@/lib/purchase/store/store-client';
 import {
   type PlayBillingModule,
   type PlayOffer,
@@ -13,14 +12,6 @@ export interface PlayRequests {
   queryOffer(productId: string): Promise<PlayOffer | null>;
   queryPurchases(): Promise<PlayPurchase[]>;
   acknowledgePurchase(purchaseToken: string): Promise<void>;
-}
-
-async function awaitResponse<T>(requestName: string, request: Promise<T>): Promise<T> {
-  const response = await withTimeout<T | null>(request, STORE_TIMEOUT_MS, null);
-  if (response === null) {
-    throw new Error(`${requestName} timed out after ${STORE_TIMEOUT_MS} ms`);
-  }
-  return response;
 }
 
 function assertResponseOk(requestName: string, responseCode: number): void {
