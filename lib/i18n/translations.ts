@@ -1,17 +1,5 @@
-import daContent from '@/locales/da/content.json';
-import daUi from '@/locales/da/ui.json';
-import deContent from '@/locales/de/content.json';
-import deUi from '@/locales/de/ui.json';
-import enContent from '@/locales/en/content.json';
-import enUi from '@/locales/en/ui.json';
-import fiContent from '@/locales/fi/content.json';
-import fiUi from '@/locales/fi/ui.json';
-import nbContent from '@/locales/nb/content.json';
-import nbUi from '@/locales/nb/ui.json';
-import nlContent from '@/locales/nl/content.json';
-import nlUi from '@/locales/nl/ui.json';
-import svContent from '@/locales/sv/content.json';
-import svUi from '@/locales/sv/ui.json';
+import type enContent from '@/locales/en/content.json';
+import type enUi from '@/locales/en/ui.json';
 
 import type { Language } from './languages';
 
@@ -23,13 +11,13 @@ declare module 'i18next' {
   }
 }
 
-/** Functions, so that Metro's inline requires evaluate only the language in use. */
+/** Functions, so that only the language in use is evaluated. */
 export const TRANSLATION_LOADERS: Record<Language, () => Translation> = {
-  sv: () => ({ ...svUi, ...svContent }),
-  da: () => ({ ...daUi, ...daContent }),
-  en: () => ({ ...enUi, ...enContent }),
-  fi: () => ({ ...fiUi, ...fiContent }),
-  nl: () => ({ ...nlUi, ...nlContent }),
-  nb: () => ({ ...nbUi, ...nbContent }),
-  de: () => ({ ...deUi, ...deContent }),
+  sv: () => ({ ...require('@/locales/sv/ui.json'), ...require('@/locales/sv/content.json') }),
+  da: () => ({ ...require('@/locales/da/ui.json'), ...require('@/locales/da/content.json') }),
+  en: () => ({ ...require('@/locales/en/ui.json'), ...require('@/locales/en/content.json') }),
+  fi: () => ({ ...require('@/locales/fi/ui.json'), ...require('@/locales/fi/content.json') }),
+  nl: () => ({ ...require('@/locales/nl/ui.json'), ...require('@/locales/nl/content.json') }),
+  nb: () => ({ ...require('@/locales/nb/ui.json'), ...require('@/locales/nb/content.json') }),
+  de: () => ({ ...require('@/locales/de/ui.json'), ...require('@/locales/de/content.json') }),
 };
