@@ -31,7 +31,7 @@ export function TodayScreen(): ReactElement {
   const startSession = useStartSession(horse.id);
   const outline = canTrain ? agenda?.outline : null;
 
-  const startButton = outline && (
+  const startButton = outline && outline.items.length > 0 && (
     <Button
       label={isLogged ? t('today.startAnother') : t('today.start')}
       icon="play"

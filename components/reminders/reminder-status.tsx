@@ -15,7 +15,7 @@ export function ReminderStatus({ horseId }: { horseId: string }): ReactElement {
   const formatDate = useDateFormatter();
   const { services, reminderSync } = useRuntime();
   const { openNotificationSettings, openExactAlarmSettings } = services.reminders;
-  const { permission, hasFailed, notifications } = useStore(reminderSync.statusStore);
+  const { permission, hasFailed, nextNotifications } = useStore(reminderSync.statusStore);
 
   if (permission === 'denied' || permission === 'undetermined') {
     return (
@@ -47,7 +47,7 @@ export function ReminderStatus({ horseId }: { horseId: string }): ReactElement {
     );
   }
 
-  const next = notifications.find((notification) => notification.horse.id === horseId);
+  const next = nextNotifications.find((notification) => notification.horse.id === horseId);
   const nextText = next
     ? `${formatDate(toLocalDate(next.triggerAt), 'weekdayDayMonth')}, ${toLocalTime(next.triggerAt)}`
     : t('reminders.nonePlanned');

@@ -8,7 +8,11 @@ import { isAllowed } from '@/lib/access/access-rules';
 import { toLocalDate } from '@/lib/dates/local-date';
 
 import { readHorseSchedule } from './reminder-queries';
-import { computeNotifications, type ReminderNotification } from './reminder-rules';
+import {
+  computeNotifications,
+  type HorseSchedule,
+  type ReminderNotification,
+} from './reminder-rules';
 import type { NotificationPermission, ReminderScheduler } from './reminder-scheduler';
 import { saveScheduledIds } from './reminder-writes';
 
@@ -17,8 +21,8 @@ export interface ReminderStatus {
   /** `null` before the first rebuild. */
   permission: NotificationPermission | null;
   hasFailed: boolean;
-  /** Soonest first. */
-  notifications: ReminderNotification[];
+  /** The next one of each horse, even if it is too far ahead to be scheduled yet. */
+  nextNotifications: ReminderNotification[];
 }
 
 export interface ReminderSync {
@@ -29,14 +33,11 @@ export interface ReminderSync {
   requestPermission: () => Promise<void>;
 }
 
-async function readNotifications(database: Database): Promise<ReminderNotification[]> {
+async function readSchedules(database: Database): Promise<HorseSchedule[]> {
   const ownership = await readOwnership(database);
   if (!isAllowed(ownership, { feature: 'reminders' })) return [];
   const today = toLocalDate(Date.now());
-  const schedules = await Promise.all(
-    ownership.horses.map((horse) => readHorseSchedule(database, horse, today)),
-  );
-  return computeNotifications(schedules, Date.now());
+  return Promise.all(ownership.horses.map((horse) => readHorseSchedule(database, horse, today)));
 }
 
 /** Rebuilds run one at a time, so that overlapping requests cannot schedule duplicates. */
@@ -48,7 +49,7 @@ export function createReminderSync(
   const statusStore = createStore<ReminderStatus>(() => ({
     permission: null,
     hasFailed: false,
-    notifications: [],
+    nextNotifications: [],
   }));
   const mutex = new Mutex();
 
@@ -59,8 +60,13 @@ export function createReminderSync(
 
   async function replaceNotifications(): Promise<void> {
     const permission = await scheduler.getPermission();
-    const notifications = permission === 'granted' ? await readNotifications(database) : [];
-    statusStore.setState({ permission, notifications, hasFailed: false });
+    const schedules = permission === 'granted' ? await readSchedules(database) : [];
+    const now = Date.now();
+    const notifications = computeNotifications(schedules, now);
+    const nextNotifications = schedules.flatMap((schedule) =>
+      computeNotifications([schedule], now).slice(0, 1),
+    );
+    statusStore.setState({ permission, nextNotifications, hasFailed: false });
     await scheduler.cancelAll();
 
     const idsByReminderId = new Map<string, string[]>();

@@ -15,7 +15,7 @@ export async function advanceSeconds(seconds) {
 }
 
 /** Of several matches, returns the last: a dialog is rendered after the screen that it covers. */
-export function getControl(name, role = 'button') {
+function getControl(name, role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1);
 }
 

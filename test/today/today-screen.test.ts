@@ -106,3 +106,20 @@ it('runs a planned session without the exercise that this release lacks', async 
 
   expect(screen.getByText('Exercise 1 of 1')).toBeVisible();
 });
+
+it('offers no session when no exercise fits the place and the horse', async () => {
+  const excludedExerciseIds = [
+    'walk-warm-up',
+    'head-lowering',
+    'weight-shift-back',
+    'withers-rock',
+    'walk-halt',
+    'rein-back',
+  ];
+  await startApp({ horses: [buildHorse({ excludedExerciseIds })] });
+
+  await selectOption('Road');
+
+  expect(screen.getByText('No exercise fits')).toBeVisible();
+  expect(screen.queryByText('Start session')).toBeNull();
+});
