@@ -1,10 +1,10 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { FeedbackHost } from '@/components/ui/feedback-host';
 import { useBackgroundSync } from '@/hooks/use-background-sync';
-import { OwnershipContext } from '@/hooks/use-ownership';
+import { AccessContext, OwnershipContext } from '@/hooks/use-ownership';
 import { RuntimeContext, useRuntime } from '@/hooks/use-runtime';
 import { readOwnership, type Ownership } from '@/lib/access/access-queries';
 import type { Runtime } from '@/lib/runtime';
@@ -26,7 +26,13 @@ function OwnershipProvider({
     initialData: initialOwnership,
   });
   useBackgroundSync();
-  return <OwnershipContext value={ownership}>{children}</OwnershipContext>;
+  const { fullUnlocked, freeHorseId } = ownership;
+  const access = useMemo(() => ({ fullUnlocked, freeHorseId }), [fullUnlocked, freeHorseId]);
+  return (
+    <OwnershipContext value={ownership}>
+      <AccessContext value={access}>{children}</AccessContext>
+    </OwnershipContext>
+  );
 }
 
 /** The app after a successful start. */

@@ -2,9 +2,16 @@ import { createContext, use } from 'react';
 
 import type { Horse } from '@/db/records';
 import type { Ownership } from '@/lib/access/access-queries';
-import { isAllowed, type AccessRequest } from '@/lib/access/access-rules';
+import { isAllowed, type AccessRequest, type AccessState } from '@/lib/access/access-rules';
 
 export const OwnershipContext = createContext<Ownership | null>(null);
+
+/** Separate from OwnershipContext, so that editing or selecting a horse does not change it. */
+export const AccessContext = createContext<AccessState>({ fullUnlocked: false, freeHorseId: null });
+
+export function useAccess(): AccessState {
+  return use(AccessContext);
+}
 
 export function useOwnership(): Ownership {
   const ownership = use(OwnershipContext);
@@ -23,5 +30,5 @@ export function useHorse(horseId: string): Horse | undefined {
 }
 
 export function useIsAllowed(request: AccessRequest): boolean {
-  return isAllowed(useOwnership(), request);
+  return isAllowed(useAccess(), request);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LogEditor } from '@/components/logs/log-editor';
@@ -15,7 +15,7 @@ import { useWrite } from '@/hooks/use-write';
 import { deleteLog } from '@/lib/logs/log-writes';
 import type { RouteProps } from '@/lib/navigation/routes';
 
-function StoredLogEditor({ log }: { log: SessionLog }): ReactElement {
+const StoredLogEditor = memo(function StoredLogEditor({ log }: { log: SessionLog }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useLogForm(log);
@@ -47,7 +47,7 @@ function StoredLogEditor({ log }: { log: SessionLog }): ReactElement {
       )}
     </LogEditor>
   );
-}
+});
 
 export function LogEntryScreen({ route }: RouteProps<'LogEntry'>): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +40,12 @@ interface PlanDayEditorProps {
   day: PlanDay | null;
 }
 
-function PlanDayEditor({ title, horse, date, day }: PlanDayEditorProps): ReactElement {
+const PlanDayEditor = memo(function PlanDayEditor({
+  title,
+  horse,
+  date,
+  day,
+}: PlanDayEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [trainingSetting] = useSetting('trainingSetting');
@@ -85,7 +90,7 @@ function PlanDayEditor({ title, horse, date, day }: PlanDayEditorProps): ReactEl
       )}
     </FormScreen>
   );
-}
+});
 
 export function PlanDayScreen({ route }: RouteProps<'PlanDay'>): ReactElement {
   const { horseId, date } = route.params;

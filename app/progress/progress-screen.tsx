@@ -1,32 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GoalFilter } from '@/components/exercises/goal-filter';
 import { GoalSummaryCard } from '@/components/progress/goal-summary-card';
-import { WeeklyChart } from '@/components/progress/weekly-chart';
+import { WeeklyChartSection } from '@/components/progress/weekly-chart-section';
 import { Paywall } from '@/components/purchase/paywall';
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
 import { QueryBoundary } from '@/components/ui/query-boundary';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { GOAL_IDS, type GoalId } from '@/content/types';
+import { GOAL_IDS } from '@/content/types';
 import { useLogRangeQuery } from '@/hooks/use-database-queries';
 import { useActiveHorse, useIsAllowed } from '@/hooks/use-ownership';
 import { useToday } from '@/hooks/use-today';
-import {
-  countWeeklySessions,
-  getProgressRange,
-  summarizeGoal,
-} from '@/lib/progress/progress-rules';
+import { getProgressRange, summarizeGoal } from '@/lib/progress/progress-rules';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const horse = useActiveHorse();
   const today = useToday();
   const query = useLogRangeQuery(horse.id, getProgressRange(today));
-  const [chartGoal, setChartGoal] = useState<GoalId | null>(null);
   const isUnlocked = useIsAllowed({ feature: 'progress' });
   if (!isUnlocked) return <Paywall />;
 
@@ -36,12 +29,7 @@ export function ProgressScreen(): ReactElement {
         {(logs) => (
           <ScrollContent>
             {logs.length === 0 && <Banner tone="accent" message={t('progress.empty')} />}
-            <Section title={t('progress.chartTitle')}>
-              <GoalFilter goal={chartGoal} onChange={setChartGoal} />
-              <Card>
-                <WeeklyChart weeks={countWeeklySessions(logs, chartGoal, today)} />
-              </Card>
-            </Section>
+            <WeeklyChartSection logs={logs} today={today} />
             <Section title={t('progress.lastFourWeeks')}>
               {GOAL_IDS.map((goal) => (
                 <GoalSummaryCard

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TouchLock } from '@/components/runner/touch-lock';
@@ -14,7 +14,7 @@ import { RunnerScreen } from './runner-screen';
 import { SessionLogScreen } from './session-log-screen';
 
 /** The runner, then its log entry. The touch lock and the last cue carry over from one to the other. */
-function SessionFlow({
+const SessionFlow = memo(function SessionFlow({
   session,
   isNew,
 }: {
@@ -48,7 +48,7 @@ function SessionFlow({
       {isLocked && <TouchLock onUnlock={() => setIsLocked(false)} />}
     </>
   );
-}
+});
 
 export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
   const { t } = useTranslation();

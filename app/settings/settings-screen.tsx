@@ -17,7 +17,7 @@ import { Section } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useLanguage } from '@/hooks/use-language';
-import { useOwnership } from '@/hooks/use-ownership';
+import { useAccess } from '@/hooks/use-ownership';
 import { useSetting } from '@/hooks/use-setting';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n/languages';
 import type { RouteProps } from '@/lib/navigation/routes';
@@ -26,7 +26,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { fullUnlocked } = useOwnership();
+  const { fullUnlocked } = useAccess();
   const language = useLanguage();
   const [, setLanguage] = useSetting('language');
   const [ttsEnabled, setTtsEnabled] = useSetting('ttsEnabled');

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { EXERCISES } from '@/content/exercises';
 import type { Exercise } from '@/content/types';
-import { useOwnership } from '@/hooks/use-ownership';
+import { useAccess } from '@/hooks/use-ownership';
 import { isAllowed } from '@/lib/access/access-rules';
 import { toggleItem } from '@/lib/collections/toggle-item';
 
@@ -53,9 +53,9 @@ export function ExercisePicker({
   onClose,
 }: ExercisePickerProps): ReactElement {
   const { t } = useTranslation();
-  const ownership = useOwnership();
+  const access = useAccess();
   const [selection, setSelection] = useState<Exercise[]>([]);
-  const exercises = EXERCISES.filter(({ id }) => isAllowed(ownership, { exerciseIds: [id] }));
+  const exercises = EXERCISES.filter(({ id }) => isAllowed(access, { exerciseIds: [id] }));
   const isOverLimit = selection.length > maxCount;
 
   const toggleExercise = useCallback((exercise: Exercise) => {

@@ -9,7 +9,7 @@ import { layout } from '@/constants/layout';
 import type { ProgramSession } from '@/content/types';
 import { WINTER_PROGRAM } from '@/content/winter-program';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useIsAllowed, useOwnership } from '@/hooks/use-ownership';
+import { useIsAllowed, useAccess } from '@/hooks/use-ownership';
 
 interface ProgramWeekProps {
   week: number;
@@ -20,7 +20,7 @@ interface ProgramWeekProps {
 export function ProgramWeek({ week, renderSession }: ProgramWeekProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { fullUnlocked } = useOwnership();
+  const { fullUnlocked } = useAccess();
   const sessions = WINTER_PROGRAM.sessions.filter((session) => session.week === week);
   const isUnlocked = useIsAllowed({ programSessionId: sessions[0].id });
   const title = t('units.week', { number: week });

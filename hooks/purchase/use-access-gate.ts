@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useOwnership } from '@/hooks/use-ownership';
+import { useAccess } from '@/hooks/use-ownership';
 import { isAllowed, type AccessRequest } from '@/lib/access/access-rules';
 
 /**
@@ -10,19 +10,19 @@ import { isAllowed, type AccessRequest } from '@/lib/access/access-rules';
  */
 export function useAccessGate(): (request: AccessRequest, action: () => void) => void {
   const navigation = useAppNavigation();
-  const ownership = useOwnership();
+  const access = useAccess();
   const pendingRef = useRef<{ request: AccessRequest; action: () => void } | null>(null);
 
   useEffect(() => {
     return navigation.addListener('focus', () => {
       const pending = pendingRef.current;
       pendingRef.current = null;
-      if (pending && isAllowed(ownership, pending.request)) pending.action();
+      if (pending && isAllowed(access, pending.request)) pending.action();
     });
-  }, [navigation, ownership]);
+  }, [navigation, access]);
 
   return function requireAccess(request, action) {
-    if (isAllowed(ownership, request)) {
+    if (isAllowed(access, request)) {
       action();
       return;
     }

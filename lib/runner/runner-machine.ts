@@ -113,9 +113,11 @@ export function applyAction(state: RunnerState, action: RunnerAction, now: numbe
     case 'startTimer':
       return startTimer(state, now);
     case 'pauseTimer':
-      return { state: { ...state, countdown: countdown && pauseCountdown(countdown, now) } };
+      if (!countdown) return { state };
+      return { state: { ...state, countdown: pauseCountdown(countdown, now) } };
     case 'resetTimer':
-      return { state: { ...state, countdown: countdown && resetCountdown(countdown, now) } };
+      if (!countdown) return { state };
+      return { state: { ...state, countdown: resetCountdown(countdown, now) } };
     case 'countRep':
       return countManualRep(state);
     case 'undoRep':
