@@ -107,6 +107,7 @@ export const TEXT_VARIANTS = {
   headline: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 22 },
+  cardTitle: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 23 },
   label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 20 },
   footnote: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },

@@ -33,7 +33,7 @@ export function ExerciseCard({
     <PressableCard {...props} highlighted={isChecked} style={layout.row}>
       <ExerciseThumbnail exercise={exercise} />
       <View style={[layout.fill, layout.tightStack]}>
-        <AppText variant="strong">{t(exercise.titleKey)}</AppText>
+        <AppText variant="cardTitle">{t(exercise.titleKey)}</AppText>
         {children}
       </View>
       <Icon name={trailingIcon} color={isChecked ? 'accent' : 'secondaryText'} />

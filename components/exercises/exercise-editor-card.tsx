@@ -31,7 +31,7 @@ export function ExerciseEditorCard({
     <Card>
       <View style={layout.tightRow}>
         {exercise && <ExerciseThumbnail exercise={exercise} />}
-        <AppText variant="strong" style={layout.fill}>
+        <AppText variant="cardTitle" style={layout.fill}>
           {title}
         </AppText>
         {onRemove && (

@@ -30,6 +30,8 @@ export async function visitAllScreens(page, language, inspect) {
     await inspectWhenSettled(screenName);
   }
 
+  // The date decides which exercises and date texts are on screen.
+  await page.clock.setSystemTime(new Date('2027-09-23T12:00:00+02:00'));
   await getControl(page, texts.disclaimer.accept).waitFor();
   await inspectWhenSettled('disclaimer');
   await openAndInspect('first-horse', texts.disclaimer.accept);
