@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/constants/layout';
+import { SPACING } from '@/constants/theme';
 import { findExercise } from '@/content/exercises';
 import { getExerciseTitle } from '@/lib/i18n/record-texts';
 
@@ -29,7 +30,7 @@ export function ExerciseEditorCard({
   const title = getExerciseTitle(exerciseId, t);
   return (
     <Card>
-      <View style={layout.tightRow}>
+      <View style={[layout.tightRow, styles.header]}>
         {exercise && <ExerciseThumbnail exercise={exercise} />}
         <AppText variant="cardTitle" style={layout.fill}>
           {title}
@@ -46,3 +47,8 @@ export function ExerciseEditorCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The icon button has its own padding, so it may overlap the card's and leave room for the title.
+  header: { marginRight: -SPACING.md },
+});
