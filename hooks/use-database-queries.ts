@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
-import type { Horse, SessionLog, UnfinishedSession } from '@/db/records';
-import type { DateRange, LocalDate } from '@/lib/dates/local-date';
+import type { SessionLog, UnfinishedSession } from '@/db/records';
+import type { DateRange } from '@/lib/dates/local-date';
 import {
   findLog,
   getNextCursor,
@@ -17,7 +17,7 @@ import {
   type LogCursor,
 } from '@/lib/logs/log-queries';
 import { readCalendar, type Calendar } from '@/lib/plan/plan-queries';
-import { readHorseSchedule } from '@/lib/reminders/reminder-queries';
+import { listEnabledReminders } from '@/lib/reminders/reminder-queries';
 import type { HorseSchedule } from '@/lib/reminders/reminder-rules';
 import { findUnfinishedSession } from '@/lib/session/session-queries';
 
@@ -58,12 +58,11 @@ export function useLoggedProgramSessionsQuery(horseId: string): UseQueryResult<s
   );
 }
 
-export function useHorseScheduleQuery(
-  horse: Horse,
-  today: LocalDate,
-): UseQueryResult<HorseSchedule> {
-  return useDatabaseQuery(['horseSchedule', horse.id, today], (database) =>
-    readHorseSchedule(database, horse, today),
+export function useEnabledRemindersQuery(
+  horseId: string,
+): UseQueryResult<HorseSchedule['enabledReminders']> {
+  return useDatabaseQuery(['enabledReminders', horseId], (database) =>
+    listEnabledReminders(database, horseId),
   );
 }
 

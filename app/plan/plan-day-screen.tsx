@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -49,11 +49,11 @@ const PlanDayEditor = memo(function PlanDayEditor({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [trainingSetting] = useSetting('trainingSetting');
+  const [defaultValues] = useState(() =>
+    toPlanDayFormValues(day, buildDefaultSession(horse, date, trainingSetting).items),
+  );
   const form = useForm<PlanDayFormValues, unknown, PlanDayFormResult>({
-    defaultValues: toPlanDayFormValues(
-      day,
-      buildDefaultSession(horse, date, trainingSetting).items,
-    ),
+    defaultValues,
     resolver: standardSchemaResolver(planDayFormSchema),
   });
   const { field: type } = useController({ control: form.control, name: 'type' });

@@ -10,30 +10,36 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section, TextSection } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { REMINDER_OFFSETS } from '@/db/column-types';
-import { useHorseScheduleQuery } from '@/hooks/use-database-queries';
+import { useEnabledRemindersQuery } from '@/hooks/use-database-queries';
 import { useActiveHorse, useIsAllowed } from '@/hooks/use-ownership';
-import { useToday } from '@/hooks/use-today';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const horse = useActiveHorse();
-  const query = useHorseScheduleQuery(horse, useToday());
+  const query = useEnabledRemindersQuery(horse.id);
   const isUnlocked = useIsAllowed({ feature: 'reminders' });
   if (!isUnlocked) return <Paywall />;
 
   return (
     <StackScreen title={t('reminders.title')} caption={horse.name}>
       <QueryBoundary query={query}>
-        {(schedule) => (
+        {(enabledReminders) => (
           <ScrollContent>
             <Section title={t('reminders.heading')}>
               <Card>
                 {REMINDER_OFFSETS.map((offsetMin) => (
-                  <ReminderSwitch key={offsetMin} schedule={schedule} offsetMin={offsetMin} />
+                  <ReminderSwitch
+                    key={offsetMin}
+                    horseId={horse.id}
+                    offsetMin={offsetMin}
+                    isEnabled={enabledReminders.some(
+                      (reminder) => reminder.offsetMin === offsetMin,
+                    )}
+                  />
                 ))}
               </Card>
             </Section>
-            {schedule.enabledReminders.length > 0 ? (
+            {enabledReminders.length > 0 ? (
               <ReminderStatus horseId={horse.id} />
             ) : (
               <TextSection title={t('reminders.nextHeading')} text={t('reminders.noneEnabled')} />

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Exercise } from '@/content/types';
-import { useAccessGate } from '@/hooks/purchase/use-access-gate';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsAllowed } from '@/hooks/use-ownership';
 
@@ -21,18 +20,15 @@ export const LibraryRow = memo(function LibraryRow({
 }: LibraryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requireAccess = useAccessGate();
-  const request = { exerciseIds: [exercise.id] };
-  const isLocked = !useIsAllowed(request);
+  const isLocked = !useIsAllowed({ exerciseIds: [exercise.id] });
   const tags = isExcluded
     ? [t('exercise.excluded')]
     : exercise.goals.map((goal) => t(`goals.${goal}`));
   const title = [t(exercise.titleKey), ...tags].join(', ');
 
+  // The detail screen shows the Paywall for as long as the exercise is locked.
   function openDetail(): void {
-    requireAccess(request, () =>
-      navigation.navigate('ExerciseDetail', { exerciseId: exercise.id }),
-    );
+    navigation.navigate('ExerciseDetail', { exerciseId: exercise.id });
   }
 
   return (

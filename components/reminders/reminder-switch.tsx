@@ -5,15 +5,19 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import type { ReminderOffset } from '@/db/column-types';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useWrite } from '@/hooks/use-write';
-import type { HorseSchedule } from '@/lib/reminders/reminder-rules';
 import { setReminderEnabled } from '@/lib/reminders/reminder-writes';
 
 interface ReminderSwitchProps {
-  schedule: HorseSchedule;
+  horseId: string;
   offsetMin: ReminderOffset;
+  isEnabled: boolean;
 }
 
-export function ReminderSwitch({ schedule, offsetMin }: ReminderSwitchProps): ReactElement {
+export function ReminderSwitch({
+  horseId,
+  offsetMin,
+  isEnabled,
+}: ReminderSwitchProps): ReactElement {
   const { t } = useTranslation();
   const { reminderSync } = useRuntime();
   const runWrite = useWrite();
@@ -22,14 +26,14 @@ export function ReminderSwitch({ schedule, offsetMin }: ReminderSwitchProps): Re
     return runWrite(async (database) => {
       // The reminder is saved even if permission is denied, and works once it is granted.
       if (enabled) await reminderSync.requestPermission();
-      await setReminderEnabled(database, schedule.horse.id, offsetMin, enabled);
+      await setReminderEnabled(database, horseId, offsetMin, enabled);
     });
   }
 
   return (
     <SwitchRow
       label={t('reminders.offset', { minutes: offsetMin })}
-      value={schedule.enabledReminders.some((reminder) => reminder.offsetMin === offsetMin)}
+      value={isEnabled}
       onChange={setEnabled}
     />
   );

@@ -23,6 +23,6 @@ export function useAgenda(horse: Horse, date: LocalDate): AgendaState {
   if (!query.isSuccess) return { query, agenda: null, isLogged: false };
 
   const planDay = canUsePlan ? query.data.planDays.at(0) : undefined;
-  const agenda = buildAgenda(planDay, buildDefaultSession(horse, date, trainingSetting));
+  const agenda = buildAgenda(planDay, () => buildDefaultSession(horse, date, trainingSetting));
   return { query, agenda, isLogged: query.data.loggedDates.includes(date) };
 }

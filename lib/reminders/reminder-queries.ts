@@ -15,15 +15,22 @@ export function listAllReminders(database: Database): Promise<Omit<Reminder, 'sc
   });
 }
 
+export function listEnabledReminders(
+  database: Database,
+  horseId: string,
+): Promise<HorseSchedule['enabledReminders']> {
+  return database
+    .select({ id: reminders.id, offsetMin: reminders.offsetMin })
+    .from(reminders)
+    .where(and(eq(reminders.horseId, horseId), eq(reminders.enabled, true)));
+}
+
 export async function readHorseSchedule(
   database: Database,
   horse: Pick<Horse, 'id' | 'name'>,
   today: LocalDate,
 ): Promise<HorseSchedule> {
-  const enabledReminders = await database
-    .select({ id: reminders.id, offsetMin: reminders.offsetMin })
-    .from(reminders)
-    .where(and(eq(reminders.horseId, horse.id), eq(reminders.enabled, true)));
+  const enabledReminders = await listEnabledReminders(database, horse.id);
 
   const logsOfDay = database
     .select({ localDate: sessionLogs.localDate })

@@ -12,12 +12,12 @@ export type Agenda =
   | { type: 'planned'; outline: SessionOutline; time: LocalTime }
   | { type: 'default'; outline: DefaultSession };
 
-/** Falls back to `defaultSession` without a plan, or if none of the planned exercises exists. */
-export function buildAgenda(day: PlanDay | undefined, defaultSession: DefaultSession): Agenda {
+/** Calls `buildFallback` without a plan, or if none of the planned exercises exists. */
+export function buildAgenda(day: PlanDay | undefined, buildFallback: () => DefaultSession): Agenda {
   if (day && day.type !== 'session') return { type: day.type, outline: null };
 
   const items = resolveItems(day?.items ?? []).map(({ item }) => item);
-  if (!day || items.length === 0) return { type: 'default', outline: defaultSession };
+  if (!day || items.length === 0) return { type: 'default', outline: buildFallback() };
 
   const { programSessionId } = day;
   const outline: SessionOutline = {
