@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { startApp, TODAY } from '@/test/support/device';
+import { setAppState, startApp, TODAY, updateStore } from '@/test/support/device';
 import {
   buildBackup,
   buildLog,
@@ -96,6 +96,11 @@ const OPERATIONS = [
     options: { isPurchased: false },
     tab: 'Plan',
     submit: () => press(/^Buy for/),
+  },
+  {
+    name: 'dismiss the lock notice',
+    open: (device) => updateStore(device, { purchase: 'refunded' }),
+    submit: () => press('Close'),
   },
   {
     name: 'restore a backup',
@@ -194,3 +199,24 @@ it('offers to retry a failed read', async () => {
 
   expect(screen.getByText('No sessions logged yet.')).toBeVisible();
 });
+
+it.each([0, 1, 2, 3])(
+  'keeps the stored notification ids and says so when statement %i of their update fails',
+  async (statementIndex) => {
+    const device = await startApp({
+      isPurchased: true,
+      ...RECORDS,
+      reminders: [buildReminder(30)],
+    });
+    await pressInOrder('Settings', 'Reminders');
+    // An offline store leaves the rebuild as the only write on return to the foreground.
+    device.purchases.switches.setState({ connection: 'offline' });
+    const tablesBefore = device.sqlite.readAllTables();
+
+    injectFailure(device.sqlite, statementIndex);
+    await setAppState('active');
+
+    expect(device.sqlite.readAllTables()).toEqual(tablesBefore);
+    expect(screen.getByText('Some reminders could not be scheduled.')).toBeVisible();
+  },
+);

@@ -77,3 +77,12 @@ it('says when the file cannot be shared', async () => {
 
   expect(screen.getByText('Could not share the file')).toBeVisible();
 });
+
+it('shows progress until the share sheet closes', async () => {
+  const device = await startApp({ logs: [buildLog('2027-01-11T18:00')] });
+  device.files.shareFile = () => new Promise(() => {});
+
+  await pressInOrder('Settings', EXPORT_BUTTON);
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100 });
+});
